@@ -1,0 +1,30 @@
+import js from '@eslint/js';
+import globals from 'globals';
+
+export default [
+	js.configs.recommended,
+	{
+		languageOptions: { globals: globals.node },
+		rules: {
+			eqeqeq: 'error',
+			'prefer-const': 'error',
+			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+		},
+	},
+	{
+		files: ['src/**'],
+		rules: {
+			'no-restricted-imports': [
+				'error',
+				{
+					patterns: [
+						{
+							regex: '^(\\.\\./)+(dev|test|bench|lib|constants|schemas|api|store)/',
+							message: 'src/ must not import development code or app code.',
+						},
+					],
+				},
+			],
+		},
+	},
+];

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import supertest from 'supertest';
+
+import {
+	createDatabaseIfMissing,
+	dropDatabase,
+	migrateDatabase,
+	replaceDatabaseName,
+} from '../../dev/database.js';
+import { devEnvironment } from '../../dev/environment.js';
+import { issueToken } from '../../src/accounts/service.js';
+import { createApp } from '../../src/app.js';
+import { parseConfig } from '../../src/config.js';
+import { createPool } from '../../src/database/pool.js';
+import { createLogger } from '../../src/logger.js';
+import { startServer } from '../../src/server.js';
+
+/**
+ * Starts the real server on a free port and a new, migrated database.
+ *
+ * @param {object} [options] Other properties replace the dependency of the same name.
+ * @param {Record<string, string>} [options.environment]
+ * @returns {Promise<object>} The dependencies, with `url`, `request`, `logLines`, `createUser`
+ *   and `stop`.
+ */
+export async function startTestServer({ environment, ...overrides } = {}) {
+	const databaseName = `sorrel_test_${randomUUID().replaceAll('-', '')}`;
+	const databaseUrl = replaceDatabaseName(devEnvironment.DATABASE_URL, databaseName);
+	await createDatabaseIfMissing(databaseUrl);
+	await migrateDatabase(databaseUrl);
+
+	const config = parseConfig({
+		...devEnvironment,
+		DATABASE_URL: databaseUrl,
+		PORT: '0',
+		...environment,
+	});
+	const logLines = [];
+	const logger = createLogger('info', { write: (line) => logLines.push(line) });
+	const pool = createPool(databaseUrl, logger);
+	const dependencies = { config, logger, pool, validateResponses: true, ...overrides };
+	const server = await startServer(createApp(dependencies), dependencies);
+	const url = `http://127.0.0.1:${server.port}`;
+
+	/** Inserts a user; its `request` sends the user's token. */
+	async function createUser({ email = null, role = 'user', storageMode = 'local' } = {}) {
+		const { rows } = await pool.query(
+			'INSERT INTO users (email, role, storage_mode) VALUES ($1, $2, $3) RETURNING id',
+			[email, role, storageMode],
+		);
+		const token = await issueToken(pool, rows[0].id);
+		return { id: rows[0].id, token, request: supertest.agent(url).auth(token, { type: 'bearer' }) };
+	}
+
+	async function stop() {
+		await server.stop();
+		await dropDatabase(databaseUrl);
+	}
+
+	return { ...dependencies, url, request: supertest(url), logLines, createUser, stop };
+}
