@@ -1,0 +1,47 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+/**
+ * @typedef {object} RecordMetadata
+ * @property {string} updatedAt ISO timestamp of the last change.
+ * @property {boolean} isDirty Whether the server lacks the last change.
+ * @property {true} [isDeleted] Present on a tombstone, which holds only its key and metadata.
+ */
+
+/**
+ * @template T
+ * @param {T} fields
+ * @returns {T & RecordMetadata} `fields`, marked as changed now.
+ */
+export function stampRecord(fields) {
+	return { ...fields, updatedAt: new Date().toISOString(), isDirty: true };
+}
+
+/**
+ * @param {object} keyFields The fields that identify the deleted record.
+ * @returns {RecordMetadata}
+ */
+export function createTombstone(keyFields) {
+	return stampRecord({ ...keyFields, isDeleted: true });
+}
+
+/**
+ * Memoized per object, so that a change sorts only the year that it touched.
+ *
+ * @type {(recordsByKey: Record<string, object>) => object[]} Ascending by key, without tombstones.
+ */
+export const listRecords = weakMapMemoize((recordsByKey) =>
+	Object.keys(recordsByKey)
+		.sort()
+		.map((key) => recordsByKey[key])
+		.filter((record) => !record.isDeleted),
+);
+
+/**
+ * @param {Record<string, Record<string, object>>} recordsByYear
+ * @returns {object[]} Ascending by year and key, without tombstones.
+ */
+export function listYearKeyedRecords(recordsByYear) {
+	return Object.keys(recordsByYear)
+		.sort()
+		.flatMap((year) => listRecords(recordsByYear[year]));
+}

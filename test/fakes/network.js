@@ -1,0 +1,16 @@
+/** @returns {import('@/device/network').NetworkService & { setOnline: (isOnline: boolean) => void }} */
+export function createFakeNetwork() {
+	const listeners = new Set();
+	let isOnline = true;
+	return {
+		subscribe(listener) {
+			listeners.add(listener);
+			listener(isOnline);
+			return () => listeners.delete(listener);
+		},
+		setOnline(value) {
+			isOnline = value;
+			listeners.forEach((listener) => listener(isOnline));
+		},
+	};
+}
