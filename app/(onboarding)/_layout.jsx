@@ -1,0 +1,3 @@
+export { default } from '@/components/layout/StackLayout';
+
+export const unstable_settings = { anchor: 'welcome' };

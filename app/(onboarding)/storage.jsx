@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import StepScreen from '@/components/onboarding/StepScreen';
+import StorageModeList from '@/components/storage/StorageModeList';
+import Button from '@/components/ui/button';
+import { selectProfile, updateProfile } from '@/store/profileSlice';
+
+export default function StorageChoiceScreen() {
+	const { t } = useTranslation();
+	const router = useRouter();
+	const dispatch = useDispatch();
+	const profile = useSelector(selectProfile);
+
+	return (
+		<StepScreen
+			step="storage"
+			footer={<Button label={t('common.continue')} onPress={() => router.push('/disclaimer')} />}
+		>
+			<StorageModeList
+				value={profile.storageMode}
+				onChange={(storageMode) => dispatch(updateProfile({ storageMode }))}
+			/>
+		</StepScreen>
+	);
+}

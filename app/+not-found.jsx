@@ -1,0 +1,22 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import Screen from '@/components/layout/Screen';
+import Button from '@/components/ui/button';
+import EmptyState from '@/components/ui/empty-state';
+
+export default function NotFoundScreen() {
+	const { t } = useTranslation();
+	const router = useRouter();
+	return (
+		<Screen hasBackButton={false}>
+			<EmptyState
+				icon="link"
+				title={t('common.notFound.title')}
+				message={t('common.notFound.message')}
+			>
+				<Button label={t('common.notFound.action')} onPress={() => router.replace('/')} />
+			</EmptyState>
+		</Screen>
+	);
+}

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** @param {(appState: import('react-native').AppStateStatus) => void} listener */
+export function useAppStateChange(listener) {
+	const handleChange = useEffectEvent(listener);
+
+	useEffect(() => {
+		const subscription = AppState.addEventListener('change', (appState) => handleChange(appState));
+		return () => subscription.remove();
+	}, []);
+}
