@@ -26,6 +26,12 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: common.yaml#/components/responses/Error
+  emailRequest: {} # SKELETON
+  emailVerify: {} # SKELETON
+  upgrade: {} # SKELETON
+  signOut: {} # SKELETON
+  export: {} # SKELETON
+  deletionPreview: {} # SKELETON
 components:
   schemas:
     Credentials:

@@ -9,11 +9,14 @@ import {
 	replaceDatabaseName,
 } from '../../dev/database.js';
 import { devEnvironment } from '../../dev/environment.js';
+import { createFakeMailer } from '../../dev/fakes/mailer.js';
+import { createFakePaymentGateway } from '../../dev/fakes/paymentGateway.js';
 import { issueToken } from '../../src/accounts/service.js';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
 import { createLogger } from '../../src/logger.js';
+import { createSocketServer } from '../../src/realtime/socketServer.js';
 import { startServer } from '../../src/server.js';
 
 /**
@@ -39,7 +42,17 @@ export async function startTestServer({ environment, ...overrides } = {}) {
 	const logLines = [];
 	const logger = createLogger('info', { write: (line) => logLines.push(line) });
 	const pool = createPool(databaseUrl, logger);
-	const dependencies = { config, logger, pool, validateResponses: true, ...overrides };
+	const dependencies = {
+		config,
+		logger,
+		pool,
+		io: createSocketServer({ pool, logger }),
+		mailer: createFakeMailer(),
+		paymentGateway: await createFakePaymentGateway(pool),
+		modelClient: null,
+		validateResponses: true,
+		...overrides,
+	};
 	const server = await startServer(createApp(dependencies), dependencies);
 	const url = `http://127.0.0.1:${server.port}`;
 

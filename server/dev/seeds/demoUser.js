@@ -1,0 +1,3 @@
+// SKELETON: the owning feature replaces this file.
+/** (pool); runs at every start, so it must be idempotent. */
+export async function seedDemoUser() {}

@@ -1,0 +1,3 @@
+paths:
+  messages: {} # SKELETON
+  assessment: {} # SKELETON

@@ -1,0 +1,4 @@
+paths:
+  pharmacies: {} # SKELETON
+  adminPharmacies: {} # SKELETON
+  adminPharmacy: {} # SKELETON

@@ -1,0 +1,6 @@
+paths:
+  products: {} # SKELETON
+  product: {} # SKELETON
+  adminProducts: {} # SKELETON
+  adminProduct: {} # SKELETON
+  restock: {} # SKELETON

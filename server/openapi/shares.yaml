@@ -1,0 +1,4 @@
+paths:
+  ownerShares: {} # SKELETON
+  viewerShares: {} # SKELETON
+  viewerShare: {} # SKELETON

@@ -1,0 +1,8 @@
+// SKELETON: the owning feature replaces this file.
+/** (database, userId) => Promise<object[]> */
+export async function exportConsults() {
+	return [];
+}
+
+/** (client, userId): refunds what is owed, in the transaction that then deletes the user. */
+export async function cancelOpenConsults() {}

@@ -1,0 +1,6 @@
+// SKELETON: the owning feature replaces this file.
+import { Router } from 'express';
+
+export function createConsultsRouter() {
+	return Router();
+}

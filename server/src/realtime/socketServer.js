@@ -1,0 +1,47 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+
+import { authenticateUser } from '../accounts/authentication.js';
+
+const MAX_PACKET_BYTES = 32_000;
+// The adapter's default lets a payload of exactly 8,000 bytes through, which NOTIFY refuses.
+const MAX_NOTIFY_BYTES = 7900;
+
+/**
+ * Creates the Socket.IO server, which `startServer` attaches. Each socket has `data.user`.
+ *
+ * @param {Pick<import('../app.js').Dependencies, 'pool' | 'logger'>} dependencies
+ * @param {Partial<import('socket.io').ServerOptions>} [options]
+ * @returns {Server}
+ */
+export function createSocketServer({ pool, logger }, options) {
+	const errorHandler = (error) => logger.error({ error }, 'Socket adapter failed');
+	const io = new Server({
+		serveClient: false,
+		maxHttpBufferSize: MAX_PACKET_BYTES,
+		adapter: createAdapter(pool, { errorHandler, payloadThreshold: MAX_NOTIFY_BYTES }),
+		...options,
+	});
+
+	io.use(async (socket, next) => {
+		try {
+			socket.data.user = await authenticateUser(pool, socket.handshake.headers.authorization);
+			next(socket.data.user ? undefined : new Error('unauthorized'));
+		} catch (error) {
+			logger.error({ error }, 'Socket authentication failed');
+			next(new Error('internal_error'));
+		}
+	});
+	io.on('connection', (socket) => socket.join(`user:${socket.data.user.id}`));
+	return io;
+}
+
+/**
+ * Closes the user's sockets on every process.
+ *
+ * @param {Server} io
+ * @param {string} userId
+ */
+export function disconnectUser(io, userId) {
+	io.in(`user:${userId}`).disconnectSockets(true);
+}
