@@ -5,19 +5,38 @@ import { registerRootComponent } from 'expo';
 
 import AppRoot from './AppRoot';
 import { getApiUrl } from './device/apiUrl';
+import { biometrics } from './device/biometrics';
+import { checkoutBrowser } from './device/checkoutBrowser';
 import { cipher } from './device/cipher';
+import { clipboard } from './device/clipboard';
+import { files } from './device/files';
+import { haptics } from './device/haptics';
+import { healthStore } from './device/healthStore';
 import { locale } from './device/locale';
 import { network } from './device/network';
+import { notifications } from './device/notifications';
+import { screenPrivacy } from './device/screenPrivacy';
 import { secureStore } from './device/secureStore';
+import { timePicker } from './device/timePicker';
 
 /** @type {import('./context/ServicesProvider').Services} */
 const services = {
 	apiUrl: getApiUrl(),
+	biometrics,
+	checkoutBrowser,
 	cipher,
+	clipboard,
+	files,
+	haptics,
+	healthStore,
 	keyValueStore: AsyncStorage,
 	locale,
 	network,
+	notifications,
+	screenPrivacy,
 	secureStore,
+	socketTransports: ['websocket'],
+	timePicker,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

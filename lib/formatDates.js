@@ -40,3 +40,19 @@ export function formatDateRange({ startDate, endDate }) {
 	if (startDate === endDate) return formatShortDate(startDate);
 	return `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
 }
+
+/**
+ * @param {string | number | Date} instant
+ * @returns {string} The local time, for example "9:05 PM".
+ */
+export function formatTime(instant) {
+	return format(instant, 'h:mm a');
+}
+
+/**
+ * @param {string | number | Date} instant
+ * @returns {string} For example "Mar 5, 9:05 PM".
+ */
+export function formatDateTime(instant) {
+	return format(instant, 'MMM d, h:mm a');
+}

@@ -6,6 +6,8 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {'local' | 'remote'} storageMode
  * @property {string | null} disclaimerAcceptedAt
  * @property {string | null} userId Null until an online feature has created an account.
+ * @property {'user' | 'doctor' | 'admin'} role
+ * @property {boolean} isViewer Whether the app opens on shared calendars while Setup is not done.
  */
 
 const profileSlice = createSlice({
@@ -15,6 +17,8 @@ const profileSlice = createSlice({
 		storageMode: 'local',
 		disclaimerAcceptedAt: null,
 		userId: null,
+		role: 'user',
+		isViewer: false,
 	},
 	reducers: {
 		updateProfile: (state, { payload }) => ({ ...state, ...payload }),

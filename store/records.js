@@ -1,5 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { getYearKey } from '@/lib/dates';
+
 /**
  * @typedef {object} RecordMetadata
  * @property {string} updatedAt ISO timestamp of the last change.
@@ -44,4 +46,28 @@ export function listYearKeyedRecords(recordsByYear) {
 	return Object.keys(recordsByYear)
 		.sort()
 		.flatMap((year) => listRecords(recordsByYear[year]));
+}
+
+/**
+ * A case reducer that stores records as they are.
+ *
+ * @param {Record<string, object>} state
+ * @param {{ payload: { id: string }[] }} action
+ */
+export function putRecordsById(state, { payload: records }) {
+	for (const record of records) state[record.id] = record;
+}
+
+/**
+ * Stores `record` under the year of `timestamp`, and removes it from any other year.
+ *
+ * @param {Record<string, Record<string, object>>} state
+ * @param {{ id: string, updatedAt: string }} record
+ * @param {string} [timestamp] A tombstone has none, and is stored by its `updatedAt`.
+ */
+export function moveRecordToYear(state, record, timestamp = record.updatedAt) {
+	const year = getYearKey(timestamp);
+	for (const recordsById of Object.values(state)) delete recordsById[record.id];
+	state[year] ??= {};
+	state[year][record.id] = record;
 }

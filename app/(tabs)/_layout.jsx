@@ -9,6 +9,8 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = [
 	{ name: 'index', icon: 'calendar' },
 	{ name: 'insights', icon: 'stats-chart' },
+	{ name: 'care', icon: 'medkit' },
+	{ name: 'shop', icon: 'bag-handle' },
 	{ name: 'more', icon: 'grid' },
 ];
 

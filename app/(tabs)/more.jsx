@@ -7,8 +7,21 @@ import ListRow from '@/components/ui/list-row';
 import Text from '@/components/ui/text';
 
 const LINK_GROUPS = {
-	tracking: [{ name: 'cycle', icon: 'sync', tone: 'period', href: '/cycle-settings' }],
-	app: [{ name: 'appearance', icon: 'contrast', tone: 'pms', href: '/appearance' }],
+	tracking: [
+		{ name: 'sharing', icon: 'people', tone: 'fertile', href: '/sharing' },
+		{ name: 'reminders', icon: 'notifications', tone: 'warning', href: '/reminders' },
+		{ name: 'cycle', icon: 'sync', tone: 'period', href: '/cycle-settings' },
+	],
+	data: [
+		{ name: 'transfer', icon: 'swap-vertical', tone: 'primary', href: '/import-export' },
+		{ name: 'storage', icon: 'cloud', tone: 'primary', href: '/storage-settings' },
+		{ name: 'privacy', icon: 'hand-left', tone: 'primary', href: '/privacy' },
+		{ name: 'lock', icon: 'lock-closed', tone: 'primary', href: '/app-lock' },
+	],
+	app: [
+		{ name: 'account', icon: 'person', tone: 'pms', href: '/account' },
+		{ name: 'appearance', icon: 'contrast', tone: 'pms', href: '/appearance' },
+	],
 };
 
 export default function MoreScreen() {

@@ -1,34 +1,38 @@
 import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
-import { useAppStateChange } from '@/hooks/useAppStateChange';
-import { useFlushStorage } from '@/hooks/useFlushStorage';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { selectProfile } from '@/store/profileSlice';
 
 import AppFrame from './AppFrame';
+import BackgroundTasks from './BackgroundTasks';
 
-/** Decides which route groups the user can reach. */
+/** Decides which route groups the user can reach. The first one available is the start screen. */
 export default function RootNavigator() {
 	const { appearance } = useSelector(selectPreferences);
-	const { isOnboarded } = useSelector(selectProfile);
-	const flushStorage = useFlushStorage();
-
-	// Timers, which redux-persist writes on, stop once the app leaves the foreground.
-	useAppStateChange(() => flushStorage.mutate());
+	const { isOnboarded, isViewer, role } = useSelector(selectProfile);
+	const isStaff = role !== 'user';
 
 	return (
 		<AppFrame appearance={appearance}>
 			<Stack screenOptions={{ headerShown: false }}>
-				<Stack.Protected guard={isOnboarded}>
+				<Stack.Protected guard={isStaff}>
+					<Stack.Screen name="(staff)" />
+				</Stack.Protected>
+				<Stack.Protected guard={!isStaff && isOnboarded}>
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="(screens)" />
 					<Stack.Screen name="(sheets)" options={{ presentation: 'modal' }} />
 				</Stack.Protected>
-				<Stack.Protected guard={!isOnboarded}>
+				<Stack.Protected guard={!isStaff && !isOnboarded && !isViewer}>
 					<Stack.Screen name="(onboarding)" />
 				</Stack.Protected>
+				<Stack.Protected guard={!isStaff}>
+					<Stack.Screen name="(viewer)" />
+					<Stack.Screen name="(import)" />
+				</Stack.Protected>
 			</Stack>
+			<BackgroundTasks />
 		</AppFrame>
 	);
 }

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import Notice from '@/components/ui/notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+/** Shown only while the phone is offline. */
+export default function OfflineNotice() {
+	const { t } = useTranslation();
+	const isOnline = useIsOnline();
+	if (isOnline) return null;
+
+	return (
+		<Notice
+			tone="warning"
+			icon="cloud-offline"
+			title={t('common.offline.title')}
+			message={t('common.offline.message')}
+		/>
+	);
+}

@@ -1,0 +1,2 @@
+// SKELETON: the owning feature replaces this file.
+export function useSharePublisher() {}

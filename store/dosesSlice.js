@@ -1,0 +1,42 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+import { getYearKey } from '@/lib/dates';
+
+import { listYearKeyedRecords } from './records';
+
+/**
+ * @typedef {object} Dose
+ * @property {string} birthControlId With `dueDate`, the record's key.
+ * @property {string} dueDate
+ * @property {'due' | 'taken' | 'missed'} status
+ * @property {string | null} takenAt ISO timestamp.
+ */
+
+/**
+ * @param {Pick<Dose, 'birthControlId' | 'dueDate'>} dose
+ * @returns {string}
+ */
+export function getDoseKey({ dueDate, birthControlId }) {
+	return `${dueDate}/${birthControlId}`;
+}
+
+/** State: `{ [year]: { [doseKey]: Dose | tombstone } }`. */
+const dosesSlice = createSlice({
+	name: 'doses',
+	initialState: {},
+	reducers: {
+		putDoses(state, { payload: records }) {
+			for (const record of records) {
+				const year = getYearKey(record.dueDate);
+				state[year] ??= {};
+				state[year][getDoseKey(record)] = record;
+			}
+		},
+	},
+});
+
+export const { putDoses } = dosesSlice.actions;
+export default dosesSlice.reducer;
+
+/** @type {(state: object) => Dose[]} Ascending by due date. */
+export const selectDoses = createSelector([(state) => state.doses], listYearKeyedRecords);
