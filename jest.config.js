@@ -24,7 +24,8 @@ function createProject(displayName, transformedPackages) {
 		modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/preview/'],
 		transformIgnorePatterns: [
 			`/node_modules/(?!(${transformedPackages.join('|')}))`,
-			'/@react-native/babel-preset/',
+			// Babel cannot transform the plugins that it is still loading.
+			'/node_modules/.*(babel|/plugin/)',
 		],
 		clearMocks: true,
 	};
