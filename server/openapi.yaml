@@ -48,6 +48,12 @@ paths:
     $ref: openapi/shares.yaml#/paths/viewerShares
   /shares/{shareId}:
     $ref: openapi/shares.yaml#/paths/viewerShare
+  /sync/shares/{shareId}:
+    $ref: openapi/shares.yaml#/paths/ownerShare
+  /sync/shares/{shareId}/calendar:
+    $ref: openapi/shares.yaml#/paths/ownerShareCalendar
+  /sync/shares/{shareId}/invite:
+    $ref: openapi/shares.yaml#/paths/ownerShareInvite
   /assistant/messages:
     $ref: openapi/assistant.yaml#/paths/messages
   /assistant/assessment:

@@ -2,3 +2,6 @@ paths:
   ownerShares: {} # SKELETON
   viewerShares: {} # SKELETON
   viewerShare: {} # SKELETON
+  ownerShare: {}
+  ownerShareCalendar: {}
+  ownerShareInvite: {}

@@ -47,6 +47,8 @@ export function createValidators({ validateResponses }) {
 		apiSpec: OPENAPI_PATH,
 		// The default mode accepts dates such as 2026-02-30.
 		ajvFormats: { mode: 'full' },
+		// The default mode rewrites a repeated $ref into a pointer that the validator refuses.
+		$refParser: { mode: 'dereference' },
 		fileUploader: false,
 		validateResponses,
 		validateSecurity: { handlers: { bearerAuth: (request) => request.user !== null } },
