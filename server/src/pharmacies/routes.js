@@ -1,6 +1,33 @@
-// SKELETON: the owning feature replaces this file.
 import { Router } from 'express';
 
-export function createPharmaciesRouter() {
-	return Router();
+import { searchPharmacies } from './repository.js';
+import { createPharmacy, editPharmacy } from './service.js';
+
+/**
+ * @param {import('../app.js').Dependencies} dependencies
+ * @returns {Router}
+ */
+export function createPharmaciesRouter({ pool }) {
+	const router = Router();
+
+	router.get('/pharmacies', async (request, response) => {
+		const { query } = request.query;
+		response.json({ pharmacies: await searchPharmacies(pool, { query }) });
+	});
+
+	router.get('/admin/pharmacies', async (request, response) => {
+		const { query } = request.query;
+		response.json({ pharmacies: await searchPharmacies(pool, { query, includeInactive: true }) });
+	});
+
+	router.post('/admin/pharmacies', async ({ user, body }, response) => {
+		response.status(201).json(await createPharmacy(pool, { actorId: user.id, fields: body }));
+	});
+
+	router.put('/admin/pharmacies/:pharmacyId', async ({ user, params, body }, response) => {
+		const { pharmacyId } = params;
+		response.json(await editPharmacy(pool, { actorId: user.id, pharmacyId, fields: body }));
+	});
+
+	return router;
 }
