@@ -1,4 +1,28 @@
-// SKELETON: the owning feature replaces this file.
-export default function reducer(state = {}) {
-	return state;
-}
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * @typedef {object} ReminderSettings Notification choices of this phone. They are never synced.
+ * @property {boolean} isDetailed Whether notification text names its subject.
+ * @property {boolean} hasRequestedPermission
+ * @property {boolean} hasOpenedAlarmSettings
+ * @property {number} missedDosesDismissedAt Home hides doses missed before this time, in epoch ms.
+ */
+
+const reminderSettingsSlice = createSlice({
+	name: 'reminderSettings',
+	initialState: {
+		isDetailed: false,
+		hasRequestedPermission: false,
+		hasOpenedAlarmSettings: false,
+		missedDosesDismissedAt: 0,
+	},
+	reducers: {
+		updateReminderSettings: (state, { payload }) => ({ ...state, ...payload }),
+	},
+});
+
+export const { updateReminderSettings } = reminderSettingsSlice.actions;
+export default reminderSettingsSlice.reducer;
+
+/** @type {(state: object) => ReminderSettings} */
+export const selectReminderSettings = (state) => state.reminderSettings;
