@@ -5,6 +5,7 @@ export const devEnvironment = {
 	SIGN_UPS_PER_HOUR: '100000',
 	EMAIL_CODES_PER_ADDRESS_HOUR: '100000',
 	EMAIL_CODES_PER_CLIENT_HOUR: '100000',
+	ORDERS_PER_CLIENT_HOUR: '100000',
 	SMTP_URL: 'smtp://127.0.0.1:1025',
 	MAIL_FROM: 'Sorrel <hello@sorrel.test>',
 	LOG_LEVEL: 'warn',

@@ -11,6 +11,7 @@ const environmentSchema = z.object({
 	SIGN_UPS_PER_HOUR: z.coerce.number().int().min(1).default(100),
 	EMAIL_CODES_PER_ADDRESS_HOUR: z.coerce.number().int().min(1).default(5),
 	EMAIL_CODES_PER_CLIENT_HOUR: z.coerce.number().int().min(1).default(30),
+	ORDERS_PER_CLIENT_HOUR: z.coerce.number().int().min(1).default(20),
 	CONSULT_PRICE_CENTS: z.coerce.number().int().min(1).default(1500),
 	PAYMENT_GATEWAY_MODULE: z.string().optional(),
 	PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(1).default(8000),
