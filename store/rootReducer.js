@@ -7,6 +7,7 @@ import cart from './cartSlice';
 import consultAlerts from './consultAlertsSlice';
 import dayLogs from './dayLogsSlice';
 import doses from './dosesSlice';
+import notificationStatus from './notificationStatusSlice';
 import preferences from './preferencesSlice';
 import profile from './profileSlice';
 import reminderSettings from './reminderSettingsSlice';
@@ -22,7 +23,7 @@ import timers from './timersSlice';
 export const YEAR_KEYED_SLICES = ['dayLogs', 'doses', 'timers', 'assistantMessages'];
 
 /** Slices that are not stored. */
-export const TRANSIENT_SLICES = ['storageStatus', 'syncStatus'];
+export const TRANSIENT_SLICES = ['notificationStatus', 'storageStatus', 'syncStatus'];
 
 export const resetState = createAction('resetState');
 
@@ -43,6 +44,7 @@ const combinedReducer = combineReducers({
 	preferences,
 	profile,
 	sync,
+	notificationStatus,
 	storageStatus,
 	syncStatus,
 });

@@ -22,7 +22,7 @@ export function createTestServices() {
 		haptics: createFakeHaptics(),
 		healthStore: createFakeHealthStore(),
 		keyValueStore: createMemoryStore(),
-		locale: { getTemperatureUnit: () => 'celsius' },
+		locale: { getTemperatureUnit: () => 'celsius', getTimeZone: () => 'America/Los_Angeles' },
 		network: createFakeNetwork(),
 		notifications: createFakeNotifications(),
 		screenPrivacy: createFakeScreenPrivacy(),

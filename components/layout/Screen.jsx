@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WriteFailureNotice from '@/components/storage/WriteFailureNotice';
 import IconButton from '@/components/ui/icon-button';
 import { useGoBack } from '@/hooks/useGoBack';
+import { mergeClassNames } from '@/lib/mergeClassNames';
 
 import HeaderBar from './HeaderBar';
 import ScrollBody from './ScrollBody';
@@ -18,6 +19,7 @@ import ScrollBody from './ScrollBody';
  * @param {import('react').ReactNode} [props.actions] Shown at the end of the header.
  * @param {import('react').ReactNode} [props.footer] Pinned below the content.
  * @param {boolean} [props.isScrollable] False when `children` is a list that scrolls by itself.
+ * @param {string} [props.className]
  * @param {import('react').ReactNode} props.children
  */
 export default function Screen({
@@ -26,6 +28,7 @@ export default function Screen({
 	actions,
 	footer,
 	isScrollable = true,
+	className,
 	children,
 }) {
 	const { t } = useTranslation();
@@ -35,7 +38,7 @@ export default function Screen({
 
 	return (
 		<View
-			className="flex-1 bg-background"
+			className={mergeClassNames('flex-1 bg-background', className)}
 			style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
 		>
 			<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
