@@ -1,5 +1,7 @@
-import { toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+// The 12-byte nonce encodes without padding, so the base64 text can be split after it.
+const ENCODED_NONCE_LENGTH = 16;
 
 /**
  * AES-256-GCM. Keys are base64, and so is a ciphertext: nonce, encrypted UTF-8 text, then tag.
@@ -25,8 +27,11 @@ export const cipher = {
 
 	async decryptText(ciphertext, encodedKey) {
 		const key = await AESEncryptionKey.import(encodedKey, 'base64');
-		// On Android, `fromCombined` throws when it is given a string.
-		const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+		// `fromParts` decodes base64 natively on both platforms; `fromCombined` throws on Android.
+		const sealedData = AESSealedData.fromParts(
+			ciphertext.slice(0, ENCODED_NONCE_LENGTH),
+			ciphertext.slice(ENCODED_NONCE_LENGTH),
+		);
 		return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
 	},
 };

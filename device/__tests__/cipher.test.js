@@ -4,7 +4,7 @@ import { cipher } from '../cipher';
 
 jest.mock('expo-crypto', () => ({
 	AESEncryptionKey: { import: async () => 'key' },
-	AESSealedData: { fromCombined: jest.fn() },
+	AESSealedData: { fromParts: jest.fn() },
 	aesEncryptAsync: jest.fn(async () => ({ combined: async () => '' })),
 	aesDecryptAsync: async () => new Uint8Array([0xc3, 0xa9]),
 }));
@@ -15,10 +15,10 @@ it('encrypts the UTF-8 bytes of the text', async () => {
 	expect([...aesEncryptAsync.mock.calls[0][0]]).toEqual([0xc3, 0xa9]);
 });
 
-it('passes the ciphertext as bytes, which Android requires', async () => {
-	await cipher.decryptText('AQID', 'a2V5');
+it('splits the ciphertext after its 12-byte nonce', async () => {
+	await cipher.decryptText('AAAAAAAAAAAAAAAAAQID', 'a2V5');
 
-	expect(AESSealedData.fromCombined).toHaveBeenCalledWith(new Uint8Array([1, 2, 3]));
+	expect(AESSealedData.fromParts).toHaveBeenCalledWith('AAAAAAAAAAAAAAAA', 'AQID');
 });
 
 it('decodes the decrypted bytes as UTF-8', async () => {
