@@ -6,6 +6,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {'local' | 'remote'} storageMode
  * @property {string | null} disclaimerAcceptedAt
  * @property {string | null} userId Null until an online feature has created an account.
+ * @property {string | null} email Null for an anonymous user.
  * @property {'user' | 'doctor' | 'admin'} role
  * @property {boolean} isViewer Whether the app opens on shared calendars while Setup is not done.
  */
@@ -17,6 +18,7 @@ const profileSlice = createSlice({
 		storageMode: 'local',
 		disclaimerAcceptedAt: null,
 		userId: null,
+		email: null,
 		role: 'user',
 		isViewer: false,
 	},

@@ -33,7 +33,21 @@ export default function WelcomeScreen() {
 	return (
 		<Screen
 			hasBackButton={false}
-			footer={<Button label={t('onboarding.welcome.anonymous')} onPress={continueAnonymously} />}
+			footer={
+				<>
+					<Button label={t('onboarding.welcome.anonymous')} onPress={continueAnonymously} />
+					<Button
+						variant="secondary"
+						label={t('onboarding.welcome.email')}
+						onPress={() => router.push('/sign-in')}
+					/>
+					<Button
+						variant="ghost"
+						label={t('onboarding.welcome.invite')}
+						onPress={() => router.push('/invite')}
+					/>
+				</>
+			}
 		>
 			<View className="grow items-center justify-center gap-2">
 				<Logo />

@@ -16,11 +16,13 @@ const USER_COLUMNS = `
 
 /**
  * @param {Database} database
+ * @param {string | null} email Null for an anonymous user.
  * @returns {Promise<User>}
  */
-export async function insertAnonymousUser(database) {
+export async function insertUser(database, email) {
 	const { rows } = await database.query(
-		`INSERT INTO users DEFAULT VALUES RETURNING ${USER_COLUMNS}`,
+		`INSERT INTO users (email) VALUES ($1) RETURNING ${USER_COLUMNS}`,
+		[email],
 	);
 	return rows[0];
 }
@@ -51,4 +53,62 @@ export async function findUserByTokenHash(database, tokenHash) {
 		values: [tokenHash],
 	});
 	return rows[0] ?? null;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} tokenHash
+ * @returns {Promise<void>}
+ */
+export async function deleteAccessToken(database, tokenHash) {
+	await database.query('DELETE FROM access_tokens WHERE token_hash = $1', [tokenHash]);
+}
+
+/**
+ * @param {Database} database
+ * @param {string} email
+ * @returns {Promise<User | null>}
+ */
+export async function findUserByEmail(database, email) {
+	const { rows } = await database.query(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [
+		email,
+	]);
+	return rows[0] ?? null;
+}
+
+/**
+ * @param {Database} database
+ * @param {{ userId: string, email: string }} link
+ * @returns {Promise<User | null>} Null unless `userId` is an anonymous user.
+ */
+export async function linkEmail(database, { userId, email }) {
+	const { rows } = await database.query(
+		`UPDATE users SET email = $2 WHERE id = $1 AND email IS NULL RETURNING ${USER_COLUMNS}`,
+		[userId, email],
+	);
+	return rows[0] ?? null;
+}
+
+/**
+ * Blocks the insertion of rows that reference the user until the transaction ends.
+ *
+ * @param {import('pg').PoolClient} client
+ * @param {string} userId
+ * @returns {Promise<User | null>}
+ */
+export async function lockUser(client, userId) {
+	const { rows } = await client.query(
+		`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR UPDATE`,
+		[userId],
+	);
+	return rows[0] ?? null;
+}
+
+/**
+ * @param {Database} database
+ * @param {string} userId
+ * @returns {Promise<void>} Every table with user data cascades from this row.
+ */
+export async function deleteUser(database, userId) {
+	await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }

@@ -1,10 +1,23 @@
 import { randomBytes } from 'node:crypto';
 
 import { runTransaction } from '../database/transaction.js';
+import { ApiError } from '../errors.js';
 import { hashToken } from '../hashing.js';
-import { insertAccessToken, insertAnonymousUser } from './repository.js';
+import { redeemEmailCode } from './emailCodes.js';
+import {
+	deleteAccessToken,
+	findUserByEmail,
+	insertAccessToken,
+	insertUser,
+	linkEmail,
+} from './repository.js';
 
 const TOKEN_BYTE_COUNT = 32;
+
+/** @typedef {import('../app.js').Dependencies} Dependencies */
+/** @typedef {import('./emailCodes.js').CodeSubmission} CodeSubmission */
+/** @typedef {import('./repository.js').User} User */
+/** @typedef {{ token: string, user: User, isNewAccount: boolean }} SignInResult */
 
 /**
  * @param {import('../database/pool.js').Database} database
@@ -23,7 +36,57 @@ export async function issueToken(database, userId) {
  */
 export function createAnonymousAccount(pool) {
 	return runTransaction(pool, async (client) => {
-		const user = await insertAnonymousUser(client);
+		const user = await insertUser(client, null);
 		return { userId: user.id, token: await issueToken(client, user.id) };
 	});
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {CodeSubmission} submission
+ * @returns {Promise<SignInResult>}
+ */
+export function signInWithCode(dependencies, submission) {
+	return redeemEmailCode(dependencies, submission, async (client) => {
+		const existingUser = await findUserByEmail(client, submission.email);
+		const user = existingUser ?? (await insertUser(client, submission.email));
+		return { token: await issueToken(client, user.id), user, isNewAccount: !existingUser };
+	});
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {User} user
+ * @param {CodeSubmission} submission
+ * @returns {Promise<User>} `user` with the address linked.
+ */
+export async function upgradeAccount(dependencies, user, submission) {
+	const { email } = submission;
+	// A client repeats the request when the first response was lost.
+	if (user.email === email) return user;
+
+	return redeemEmailCode(dependencies, submission, async (client) => {
+		const existingUser = await findUserByEmail(client, email);
+		if (existingUser) {
+			throw new ApiError('email_taken', 'request/body/email belongs to another account', {
+				storageMode: existingUser.storageMode,
+			});
+		}
+		const upgradedUser = await linkEmail(client, { userId: user.id, email });
+		if (!upgradedUser) throw new ApiError('invalid_status', 'The account is not anonymous');
+		return upgradedUser;
+	});
+}
+
+/**
+ * @param {Dependencies} dependencies
+ * @param {User} user
+ * @param {string} token
+ * @returns {Promise<void>}
+ */
+export async function revokeToken({ pool }, user, token) {
+	if (user.isAnonymous) {
+		throw new ApiError('invalid_status', 'An anonymous account cannot sign out; use DELETE /me');
+	}
+	await deleteAccessToken(pool, hashToken(token));
 }

@@ -1,4 +1,9 @@
-// SKELETON: the owning feature replaces this file.
-export function createAccountTasks() {
-	return {};
+import { deleteExpiredEmailCodes } from './emailCodeRepository.js';
+
+/**
+ * @param {import('../app.js').Dependencies} dependencies
+ * @returns {import('graphile-worker').TaskList}
+ */
+export function createAccountTasks({ pool }) {
+	return { deleteExpiredEmailCodes: () => deleteExpiredEmailCodes(pool) };
 }
