@@ -1,4 +1,10 @@
-// SKELETON: the owning feature replaces this file.
+/** @returns {import('@/device/clipboard').ClipboardService & { copiedTexts: string[] }} */
 export function createFakeClipboard() {
-	return {};
+	const copiedTexts = [];
+	return {
+		copiedTexts,
+		async copyText(text) {
+			copiedTexts.push(text);
+		},
+	};
 }

@@ -1,0 +1,4 @@
+// SKELETON: the owning feature replaces this file.
+export function createShareTasks() {
+	return {};
+}
