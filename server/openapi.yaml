@@ -24,6 +24,8 @@ paths:
     $ref: openapi/accounts.yaml#/paths/export
   /me/deletion-preview:
     $ref: openapi/accounts.yaml#/paths/deletionPreview
+  /auth/merge:
+    $ref: openapi/accounts.yaml#/paths/merge
   /me/storage-mode:
     $ref: openapi/sync.yaml#/paths/storageMode
   /sync/status:

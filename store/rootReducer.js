@@ -1,5 +1,6 @@
 import { combineReducers, createAction } from '@reduxjs/toolkit';
 
+import appLock from './appLockSlice';
 import assistantMessages from './assistantMessagesSlice';
 import assistantSettings from './assistantSettingsSlice';
 import birthControls from './birthControlsSlice';
@@ -29,6 +30,7 @@ export const resetState = createAction('resetState');
 
 // Slices are stored in this order, so `sync` and its cursors must follow the records.
 const combinedReducer = combineReducers({
+	appLock,
 	dayLogs,
 	settings,
 	birthControls,

@@ -130,6 +130,7 @@ paths:
                 $ref: '#/components/schemas/DeletionPreview'
         default:
           $ref: common.yaml#/components/responses/Error
+  merge: {}
 components:
   schemas:
     Credentials:

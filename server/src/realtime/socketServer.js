@@ -1,7 +1,8 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
-import { authenticateUser } from '../accounts/authentication.js';
+import { authenticateUser, parseBearerToken } from '../accounts/authentication.js';
+import { hashToken } from '../hashing.js';
 
 const MAX_PACKET_BYTES = 32_000;
 // The adapter's default lets a payload of exactly 8,000 bytes through, which NOTIFY refuses.
@@ -32,7 +33,10 @@ export function createSocketServer({ pool, logger }, options) {
 			next(new Error('internal_error'));
 		}
 	});
-	io.on('connection', (socket) => socket.join(`user:${socket.data.user.id}`));
+	io.on('connection', (socket) => {
+		const tokenHash = hashToken(parseBearerToken(socket.handshake.headers.authorization));
+		socket.join([`user:${socket.data.user.id}`, `token:${tokenHash}`]);
+	});
 	return io;
 }
 
@@ -44,4 +48,14 @@ export function createSocketServer({ pool, logger }, options) {
  */
 export function disconnectUser(io, userId) {
 	io.in(`user:${userId}`).disconnectSockets(true);
+}
+
+/**
+ * Closes the sockets that one token opened, on every process.
+ *
+ * @param {Server} io
+ * @param {string} tokenHash
+ */
+export function disconnectToken(io, tokenHash) {
+	io.in(`token:${tokenHash}`).disconnectSockets(true);
 }

@@ -1,0 +1,4 @@
+// SKELETON
+export default function reducer(state = {}) {
+	return state;
+}
