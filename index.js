@@ -17,6 +17,7 @@ import { network } from './device/network';
 import { notifications } from './device/notifications';
 import { screenPrivacy } from './device/screenPrivacy';
 import { secureStore } from './device/secureStore';
+import { shareSheet } from './device/shareSheet';
 import { timePicker } from './device/timePicker';
 
 /** @type {import('./context/ServicesProvider').Services} */
@@ -35,6 +36,7 @@ const services = {
 	notifications,
 	screenPrivacy,
 	secureStore,
+	shareSheet,
 	socketTransports: ['websocket'],
 	timePicker,
 };

@@ -16,6 +16,7 @@ import { createContext, useContext } from 'react';
  * @property {import('@/device/notifications').NotificationsService} notifications
  * @property {import('@/device/screenPrivacy').ScreenPrivacyService} screenPrivacy
  * @property {import('@/device/secureStore').SecureStoreService} secureStore
+ * @property {import('@/device/shareSheet').ShareSheetService} shareSheet
  * @property {('websocket' | 'polling')[]} socketTransports
  * @property {import('@/device/timePicker').TimePickerService} timePicker
  */

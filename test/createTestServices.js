@@ -8,6 +8,7 @@ import { createMemoryStore } from './fakes/memoryStore';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeNotifications } from './fakes/notifications';
 import { createFakeScreenPrivacy } from './fakes/screenPrivacy';
+import { createFakeShareSheet } from './fakes/shareSheet';
 import { createFakeTimePicker } from './fakes/timePicker';
 
 /** @returns {import('@/context/ServicesProvider').Services} The services of a fresh install. */
@@ -27,6 +28,7 @@ export function createTestServices() {
 		notifications: createFakeNotifications(),
 		screenPrivacy: createFakeScreenPrivacy(),
 		secureStore: createMemoryStore(),
+		shareSheet: createFakeShareSheet(),
 		socketTransports: ['websocket'],
 		timePicker: createFakeTimePicker(),
 	};

@@ -19,6 +19,7 @@ import { getErrorMessage } from '@/locales/getErrorMessage';
  * @param {string} [props.saveLabel]
  * @param {() => unknown} [props.onDelete]
  * @param {string} [props.deleteLabel]
+ * @param {string} [props.feature] Passed to `getErrorMessage`.
  * @param {import('react').ReactNode} props.children
  */
 export default function EditorSheet({
@@ -28,6 +29,7 @@ export default function EditorSheet({
 	saveLabel,
 	onDelete,
 	deleteLabel,
+	feature,
 	children,
 }) {
 	const { t } = useTranslation();
@@ -48,7 +50,7 @@ export default function EditorSheet({
 		try {
 			setIsFinished((await action()) !== false);
 		} catch (error) {
-			setFailureMessage(getErrorMessage(error));
+			setFailureMessage(getErrorMessage(error, feature));
 		}
 	}
 

@@ -17,6 +17,7 @@ import { createFakeHealthStore } from '../fakes/healthStore';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakeScreenPrivacy } from '../fakes/screenPrivacy';
 import { createFakeSecureStore } from '../fakes/secureStore';
+import { createFakeShareSheet } from '../fakes/shareSheet';
 import { createFakeTimePicker } from '../fakes/timePicker';
 
 /** @type {import('@/context/ServicesProvider').Services} */
@@ -36,6 +37,7 @@ const services = {
 	notifications: createFakeNotifications(),
 	screenPrivacy: createFakeScreenPrivacy(),
 	secureStore: createFakeSecureStore(localStorage),
+	shareSheet: createFakeShareSheet(),
 	// A browser cannot send the Authorization header over WebSocket.
 	socketTransports: ['polling'],
 	timePicker: createFakeTimePicker(),

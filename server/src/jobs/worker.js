@@ -4,6 +4,7 @@ import { createAccountTasks } from '../accounts/tasks.js';
 import { createConsultTasks } from '../consults/tasks.js';
 import { createOrderTasks } from '../orders/tasks.js';
 import { createPaymentTasks } from '../payments/tasks.js';
+import { createShareTasks } from '../shares/tasks.js';
 
 const CONCURRENCY = 4;
 
@@ -30,6 +31,7 @@ export function getWorkerOptions(dependencies) {
 			...createConsultTasks(dependencies),
 			...createOrderTasks(dependencies),
 			...createPaymentTasks(dependencies),
+			...createShareTasks(dependencies),
 		},
 	};
 }
