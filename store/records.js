@@ -9,13 +9,32 @@ import { getYearKey } from '@/lib/dates';
  * @property {true} [isDeleted] Present on a tombstone, which holds only its key and metadata.
  */
 
+/** The `updatedAt` of a record that is never uploaded, and that any other record replaces. */
+export const EPOCH_TIMESTAMP = new Date(0).toISOString();
+
+// Tracked by identity, so that no marker field can reach storage, an export or a request.
+const stampedRecords = new WeakSet();
+
 /**
+ * Pass the result itself, not a copy, to a `put…` action: `editTimeMiddleware` then corrects its
+ * `updatedAt` for a wrong clock.
+ *
  * @template T
  * @param {T} fields
  * @returns {T & RecordMetadata} `fields`, marked as changed now.
  */
 export function stampRecord(fields) {
-	return { ...fields, updatedAt: new Date().toISOString(), isDirty: true };
+	const record = { ...fields, updatedAt: new Date().toISOString(), isDirty: true };
+	stampedRecords.add(record);
+	return record;
+}
+
+/**
+ * @param {object} record
+ * @returns {boolean} Whether `stampRecord` returned `record`.
+ */
+export function isStampedRecord(record) {
+	return stampedRecords.has(record);
 }
 
 /**
