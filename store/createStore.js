@@ -5,6 +5,7 @@ import { createApi } from '@/api/createApi';
 import { createPersistence } from './persistence/createPersistence';
 import { createEncryptedStorage } from './persistence/encryptedStorage';
 import { updateProfile } from './profileSlice';
+import { editTimeMiddleware } from './sync/editTimeMiddleware';
 
 /**
  * @typedef {object} ThunkDependencies
@@ -38,7 +39,7 @@ export async function createStore(services) {
 				// Both development checks traverse the whole history on every action.
 				immutableCheck: false,
 				serializableCheck: false,
-			}),
+			}).concat(editTimeMiddleware),
 	});
 
 	await persistence.start(store);

@@ -2,14 +2,14 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '@/constants/cycle';
 
-import { stampRecord } from './records';
+import { EPOCH_TIMESTAMP, stampRecord } from './records';
 
 /** @typedef {import('@/constants/cycle').CycleSettings} CycleSettings */
 
 const settingsSlice = createSlice({
 	name: 'settings',
 	// Defaults date from the epoch, so that any saved settings are newer.
-	initialState: { ...DEFAULT_SETTINGS, updatedAt: new Date(0).toISOString(), isDirty: false },
+	initialState: { ...DEFAULT_SETTINGS, updatedAt: EPOCH_TIMESTAMP, isDirty: false },
 	reducers: {
 		/** Stores fields as they are. User edits go through `updateSettings`. */
 		putSettings: (state, { payload }) => ({ ...state, ...payload }),
