@@ -25,17 +25,24 @@ export function createDevRouter({ paymentGateway, mailer }) {
 	const router = Router();
 
 	router.get('/dev/checkout/:checkoutId', async (request, response) => {
-		const { amountCents } = await paymentGateway.getCheckout(request.params.checkoutId);
-		const form = `<h1>Test checkout</h1><p>$${(amountCents / 100).toFixed(2)}. No card is charged.</p>
+		const checkout = await paymentGateway.getCheckout(request.params.checkoutId);
+		if (!checkout) return response.sendStatus(404);
+
+		const form = `<h1>Test checkout</h1>
+			<p>$${(checkout.amountCents / 100).toFixed(2)}. No card is charged.</p>
 			<form method="post">
 				<button name="status" value="approved">Approve</button>
 				<button name="status" value="declined">Decline</button>
+				<button>Leave without paying</button>
 			</form>`;
 		response.send(renderPage(form));
 	});
 
 	router.post('/dev/checkout/:checkoutId', urlencoded(), async (request, response) => {
-		await paymentGateway.completeCheckout(request.params.checkoutId, request.body.status);
+		const status = request.body?.status;
+		if (status === 'approved' || status === 'declined') {
+			await paymentGateway.completeCheckout(request.params.checkoutId, status);
+		}
 		response.send(renderPage(RETURN_SCRIPT));
 	});
 

@@ -12,7 +12,8 @@ export async function createFakePaymentGateway(pool) {
 			id text PRIMARY KEY,
 			amount_cents integer NOT NULL,
 			status text NOT NULL DEFAULT 'pending',
-			refund_keys text[] NOT NULL DEFAULT '{}'
+			refund_keys text[] NOT NULL DEFAULT '{}',
+			expires_at timestamptz NOT NULL DEFAULT now() + interval '1 day'
 		)`);
 
 	async function getCheckout(checkoutId) {
@@ -39,6 +40,11 @@ export async function createFakePaymentGateway(pool) {
 		},
 
 		async getCheckoutStatus(checkoutId) {
+			await pool.query(
+				`UPDATE fake_gateway.checkouts SET status = 'declined'
+				WHERE id = $1 AND status = 'pending' AND expires_at < now()`,
+				[checkoutId],
+			);
 			const { status } = await getCheckout(checkoutId);
 			return status;
 		},

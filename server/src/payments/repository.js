@@ -51,6 +51,13 @@ export async function findPayment(database, { paymentId, userId }) {
  * @returns {Promise<Payment | null>}
  */
 export async function lockPaymentByCheckout(database, checkoutId) {
+	// Account deletion locks the user, then orders and consults, then payments. Settlement locks
+	// the last two in reverse, and would deadlock with it without this lock on the user.
+	await database.query(
+		`SELECT FROM users WHERE id = (SELECT user_id FROM payments WHERE checkout_id = $1)
+		FOR KEY SHARE`,
+		[checkoutId],
+	);
 	const { rows } = await database.query(
 		`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE checkout_id = $1 FOR UPDATE`,
 		[checkoutId],
