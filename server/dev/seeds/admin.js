@@ -1,3 +1,9 @@
-// SKELETON: the owning feature replaces this file.
-/** (pool); runs at every start, so it must be idempotent. */
-export async function seedAdmin() {}
+/**
+ * @param {import('pg').Pool} pool
+ * @returns {Promise<void>}
+ */
+export async function seedAdmin(pool) {
+	await pool.query(
+		`INSERT INTO users (email, role) VALUES ('admin@sorrel.test', 'admin') ON CONFLICT DO NOTHING`,
+	);
+}

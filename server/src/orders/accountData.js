@@ -1,13 +1,19 @@
-// SKELETON: the owning feature replaces this file.
-/** (database, userId) => Promise<object[]> */
-export async function exportOrders() {
-	return [];
-}
+import { lockUserOrders } from './repository.js';
+import { cancelOrder } from './status.js';
+import { lockItemProducts } from './stock.js';
 
-/** (client, userId): refunds what is owed, in the transaction that then deletes the user. */
-export async function cancelOpenOrders() {}
+export { countUnshippedOrders, listAllUserOrders as exportOrders } from './repository.js';
 
-/** (database, userId) => Promise<number> */
-export async function countUnshippedOrders() {
-	return 0;
+/**
+ * Cancels and refunds each order that has not shipped.
+ *
+ * @param {import('pg').PoolClient} client The transaction that has locked the user, and then deletes it.
+ * @param {string} userId
+ * @returns {Promise<void>}
+ */
+export async function cancelOpenOrders(client, userId) {
+	const orders = await lockUserOrders(client, userId, ['pending', 'paid']);
+	const items = orders.flatMap((order) => order.items);
+	await lockItemProducts(client, items);
+	for (const order of orders) await cancelOrder(client, order, 'user');
 }
