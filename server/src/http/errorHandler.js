@@ -16,6 +16,11 @@ function convertLibraryError(error) {
 	if (error.type === 'entity.parse.failed') {
 		return new ApiError('invalid_request', 'request/body is not valid JSON');
 	}
+	// The validator's own message for this violation does not name the property.
+	const violation = error.errors?.[0];
+	if (violation?.errorCode === 'additionalProperties.openapi.validation') {
+		return new ApiError('invalid_request', `request${violation.path} is not a known property`);
+	}
 	const code = CODE_BY_LIBRARY_STATUS[error.status];
 	return code ? new ApiError(code, error.message) : null;
 }
