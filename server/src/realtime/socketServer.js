@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 
 import { authenticateUser, parseBearerToken } from '../accounts/authentication.js';
 import { hashToken } from '../hashing.js';
+import { DOCTORS_ROOM, getTokenRoom, getUserRoom } from './rooms.js';
 
 const MAX_PACKET_BYTES = 32_000;
 // The adapter's default lets a payload of exactly 8,000 bytes through, which NOTIFY refuses.
@@ -34,8 +35,10 @@ export function createSocketServer({ pool, logger }, options) {
 		}
 	});
 	io.on('connection', (socket) => {
+		const { id, role } = socket.data.user;
 		const tokenHash = hashToken(parseBearerToken(socket.handshake.headers.authorization));
-		socket.join([`user:${socket.data.user.id}`, `token:${tokenHash}`]);
+		socket.join([getUserRoom(id), getTokenRoom(tokenHash)]);
+		if (role === 'doctor') socket.join(DOCTORS_ROOM);
 	});
 	return io;
 }
@@ -47,7 +50,7 @@ export function createSocketServer({ pool, logger }, options) {
  * @param {string} userId
  */
 export function disconnectUser(io, userId) {
-	io.in(`user:${userId}`).disconnectSockets(true);
+	io.in(getUserRoom(userId)).disconnectSockets(true);
 }
 
 /**
@@ -57,5 +60,5 @@ export function disconnectUser(io, userId) {
  * @param {string} tokenHash
  */
 export function disconnectToken(io, tokenHash) {
-	io.in(`token:${tokenHash}`).disconnectSockets(true);
+	io.in(getTokenRoom(tokenHash)).disconnectSockets(true);
 }
