@@ -9,6 +9,7 @@ import { biometrics } from './device/biometrics';
 import { checkoutBrowser } from './device/checkoutBrowser';
 import { cipher } from './device/cipher';
 import { clipboard } from './device/clipboard';
+import { dialer } from './device/dialer';
 import { files } from './device/files';
 import { haptics } from './device/haptics';
 import { healthStore } from './device/healthStore';
@@ -27,6 +28,7 @@ const services = {
 	checkoutBrowser,
 	cipher,
 	clipboard,
+	dialer,
 	files,
 	haptics,
 	healthStore,

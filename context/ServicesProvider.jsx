@@ -7,6 +7,7 @@ import { createContext, useContext } from 'react';
  * @property {import('@/device/checkoutBrowser').CheckoutBrowserService} checkoutBrowser
  * @property {import('@/device/cipher').Cipher} cipher
  * @property {import('@/device/clipboard').ClipboardService} clipboard
+ * @property {import('@/device/dialer').DialerService} dialer
  * @property {import('@/device/files').FilesService} files
  * @property {import('@/device/haptics').HapticsService} haptics
  * @property {import('@/device/healthStore').HealthStoreService} healthStore

@@ -30,3 +30,12 @@ export function createOptionalNumberSchema(numberSchema) {
 export function createTextSchema(maxLength) {
 	return z.string().trim().max(maxLength, i18n.t('common.validation.maxLength', { maxLength }));
 }
+
+/**
+ * @param {number} maxLength
+ * @param {string} message Shown when the text is blank.
+ * @returns {z.ZodString} Trimmed text.
+ */
+export function createRequiredTextSchema(maxLength, message) {
+	return createTextSchema(maxLength).min(1, message);
+}

@@ -1,6 +1,7 @@
 import { createFakeBiometrics } from './fakes/biometrics';
 import { createNodeCipher } from './fakes/cipher';
 import { createFakeClipboard } from './fakes/clipboard';
+import { createFakeDialer } from './fakes/dialer';
 import { createFakeFiles } from './fakes/files';
 import { createFakeHaptics } from './fakes/haptics';
 import { createFakeHealthStore } from './fakes/healthStore';
@@ -19,6 +20,7 @@ export function createTestServices() {
 		checkoutBrowser: { openCheckout: async () => {} },
 		cipher: createNodeCipher(),
 		clipboard: createFakeClipboard(),
+		dialer: createFakeDialer(),
 		files: createFakeFiles(),
 		haptics: createFakeHaptics(),
 		healthStore: createFakeHealthStore(),

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 
 import AppRoot from '@/AppRoot';
 import { clipboard } from '@/device/clipboard';
+import { dialer } from '@/device/dialer';
 import { haptics } from '@/device/haptics';
 import { locale } from '@/device/locale';
 import { network } from '@/device/network';
@@ -28,6 +29,7 @@ const services = {
 	checkoutBrowser: createFakeCheckoutBrowser(),
 	cipher: createFakeCipher(),
 	clipboard,
+	dialer,
 	files: createFakeFiles(),
 	haptics,
 	healthStore: createFakeHealthStore(),
