@@ -77,3 +77,19 @@ export function putRecords(collection, records) {
 		dispatch(collection.put(collection.name === 'settings' ? records[0] : records));
 	};
 }
+
+/**
+ * @param {(record: SyncedRecord) => boolean} isMatch
+ * @param {Partial<import('../records').RecordMetadata>} changes
+ * @returns {import('../createStore').Thunk} Applies `changes` to the matches in every collection.
+ */
+export function updateRecords(isMatch, changes) {
+	return (dispatch, getState) => {
+		for (const collection of COLLECTIONS) {
+			const records = listCollectionRecords(getState(), collection)
+				.filter(isMatch)
+				.map((record) => ({ ...record, ...changes }));
+			dispatch(putRecords(collection, records));
+		}
+	};
+}

@@ -1,24 +1,12 @@
 import { EPOCH_TIMESTAMP } from '../records';
 import { setDataset } from '../syncSlice';
 import { resetSyncStatus } from '../syncStatusSlice';
-import { COLLECTIONS, listCollectionRecords, putRecords } from './collections';
-
-function updateRecords(isMatch, changes) {
-	return (dispatch, getState) => {
-		for (const collection of COLLECTIONS) {
-			const records = listCollectionRecords(getState(), collection)
-				.filter(isMatch)
-				.map((record) => ({ ...record, ...changes }));
-			dispatch(putRecords(collection, records));
-		}
-	};
-}
+import { updateRecords } from './collections';
 
 /** @returns {import('../createStore').Thunk} Queues every record but untouched defaults. */
 export function markRecordsDirty() {
-	return updateRecords((record) => !record.isDirty && record.updatedAt !== EPOCH_TIMESTAMP, {
-		isDirty: true,
-	});
+	const isSynced = (record) => !record.isDirty && record.updatedAt !== EPOCH_TIMESTAMP;
+	return updateRecords(isSynced, { isDirty: true });
 }
 
 /**
