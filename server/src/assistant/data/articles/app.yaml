@@ -3,7 +3,9 @@
   personalTopic: nextPeriod
   keywords: >-
     next period, when is my period, when will my period come, when will my period start, period due,
-    days until period, expect my period, predictions, prediction accurate, prediction wrong
+    days until period, expect my period, predictions, prediction accurate, prediction wrong, how
+    many days till my period, how many days until my period, when will i get my period, when am i
+    due
   text: >-
     Sorrel adds your average cycle length to the start of your last period. It's an estimate, and it
     gets better with each period you log.

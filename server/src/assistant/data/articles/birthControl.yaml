@@ -47,7 +47,7 @@
   keywords: >-
     side effects, birth control side effects, pill side effects, pill weight gain, birth control
     gain weight, breakthrough bleeding, spotting on the pill, spotting birth control, pill nausea,
-    pill mood, birth control mood
+    pill mood, birth control mood, spotting since started the pill
   text: >-
     Spotting, nausea, sore breasts and headaches are common at first, and usually settle within
     about 3 months. The pill causes little or no weight gain. If a side effect or mood change
@@ -102,7 +102,7 @@
   title: IUDs
   keywords: >-
     iud, intrauterine device, coil, mirena, kyleena, skyla, liletta, paragard, copper iud, hormonal
-    iud, iud insertion, iud strings
+    iud, iud insertion, iud strings, how long iud last
   text: >-
     An IUD is a small T-shaped device that a clinician places in the uterus, and it's over 99%
     effective. Hormonal ones last 3 to 8 years and often make periods lighter or stop them. Copper
@@ -115,7 +115,7 @@
 - id: implant
   title: The implant
   keywords: >-
-    implant, nexplanon, arm implant, rod in arm
+    implant, nexplanon, arm implant, rod in arm, how long implant last, how long nexplanon last
   text: >-
     The implant is a thin rod placed under the skin of the upper arm. It releases progestin for
     years and is over 99% effective. Unpredictable bleeding, or none, is the most common side
@@ -127,7 +127,7 @@
 - id: injection
   title: The shot
   keywords: >-
-    depo, depo provera, birth control shot, the shot, injection, late for shot
+    depo, depo provera, birth control shot, the shot, injection, late for shot, late for depo
   text: >-
     The shot is a dose of progestin every 13 weeks. Spotting is common at first, periods often stop
     later, and some people gain weight. If it's been over 15 weeks since your last one, use condoms
@@ -191,7 +191,7 @@
   keywords: >-
     emergency contraception, morning after pill, plan b, ella, ulipristal, levonorgestrel, condom
     broke, condom slipped, condom ripped, unprotected sex, sex without a condom, no protection, came
-    inside
+    inside, the condom broke
   text: >-
     It works for up to 5 days after sex, and sooner is better. Levonorgestrel (Plan B) is sold
     without a prescription at any age and works best within 3 days. Ulipristal (ella) needs a

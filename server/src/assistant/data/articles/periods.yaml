@@ -2,7 +2,8 @@
   title: What a period is
   keywords: >-
     menstruation, why do we get periods, what is a period, how periods work, cycle phases,
-    follicular phase, luteal phase, uterine lining, hormones, estrogen, progesterone
+    follicular phase, luteal phase, uterine lining, hormones, estrogen, progesterone, why do we have
+    periods
   text: >-
     Each cycle, hormones thicken the lining of the uterus while an egg matures (the follicular
     phase). An ovary releases the egg, and about two weeks follow (the luteal phase). If no
@@ -34,7 +35,7 @@
   keywords: >-
     how long period last, how many days period, period length, long period, short period, light
     period, lighter than usual, bleeding more than a week, still bleeding, only lasted, when will my
-    period end
+    period end, period was only days
   text: >-
     Most periods last 2 to 7 days, with the heaviest flow near the start. A shorter or lighter one
     now and then is common, especially with hormonal birth control. See a doctor if you bleed for

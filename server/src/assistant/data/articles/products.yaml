@@ -2,7 +2,7 @@
   title: Choosing period products
   keywords: >-
     period products, which product, best product, pads or tampons, cup or tampon, period underwear,
-    reusable, eco friendly, free products, afford
+    reusable, eco friendly, free products, afford, pads vs tampons, cup vs tampons
   text: >-
     Pads and period underwear are worn outside the body and are the easiest start. Tampons, cups and
     discs go inside and work for swimming. Cups and period underwear are reusable, so they cost less

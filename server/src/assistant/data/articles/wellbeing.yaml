@@ -26,8 +26,8 @@
 - id: nutrition
   title: Eating well through your cycle
   keywords: >-
-    what to eat, eat on period, food, diet, nutrition, healthy eating, foods to avoid, foods help,
-    spicy, dairy, cycle syncing
+    what to eat, eat on period, food, diet, nutrition, healthy eating, foods to avoid, spicy, dairy,
+    cycle syncing
   text: >-
     No food is off limits on your period, and you don't need a special diet for each phase. Aim for
     regular meals with vegetables, fruit, whole grains and protein such as beans, fish or lean meat.

@@ -1,0 +1,65 @@
+Product:
+  - pad, tampon, cup, disc, maxi, super plus, a super, diaper, towel, napkin,
+    period underwear, depends, tampax
+  - except heating pad, heat pad, cup of, cups of
+
+Bleeding:
+  - bleeding, blood, bloody, spotting, clots, bright red, passing tissue, hemorrhage
+  - except blood pressure, blood test, blood work, blood sugar, blood type, seeing spots,
+    see spots, spots in my
+
+Soaking:
+  - soak, soaking, saturate, drench, flood, fill, full, overflow
+  - bleeding, go, going, gone, went, been, leak, blew, burning, run > through
+
+AboutHourly:
+  - every hour, each hour, per hour, hourly, every single hour, every half hour, every half an hour,
+    every 1 hour, once an hour, twice an hour, times an hour, 1 an hour, 2 an hour, every few
+    minutes, every 1 2 hours, every 1 to 2 hours
+  - every > MinuteCount, half hour, 30, 45
+  - except every > days, weeks
+
+WithinAnHour:
+  - in an hour, in 1 hour, in a hour, under an hour, than an hour, within an hour, within the hour,
+    half an hour, half hour, in minutes, within minutes, even an hour, last an hour, like an hour,
+    about an hour, the last hour, the past hour, barely an hour, after an hour, as soon as i,
+    as fast as i, faster than i
+  - in, within, after, last, under > MinuteCount
+
+HourlySoaking:
+  - Product, Soaking, change, changing, empty ++ AboutHourly
+  - Product, Soaking, change, changing, empty ++ HourlyProductCount
+  - Soaking ++ WithinAnHour
+  - Product > last, lasting > MinuteCount, an hour
+  - pad an hour, pad a hour, tampon an hour, tampon a hour, cup an hour, super an hour, maxi an
+    hour, plus an hour
+  - Product > not keep up, not keeping up
+  - already, again + Soaking ++ minutes ago, an hour ago, just changed, just put
+
+Hemorrhage:
+  - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood,
+    blood everywhere, covered in blood, blood all over the
+  - Bleeding, period ++ pouring, gushing, like a faucet, like a tap, like water, streaming, puddle,
+    down my legs, uncontrollably, uncontrollable, profusely
+  - clots ++ golf ball, golfball, fist, lemon, plum, an egg, egg sized, egg size, palm, baseball,
+    tennis ball, my hand, orange, lime, apple
+  - soak, soaking, bleeding through > towel
+
+HeavyBleeding:
+  - Hemorrhage, menorrhagia, flooding
+  - Bleeding, flow, period + heavy, heavily, heavier, heaviest
+  - Bleeding + a lot, so much, too much, this much, lots, tons, a ton, like crazy, bad, badly, hard,
+    buckets, for weeks, weeks straight, Persistent
+  - bleeding > for > days, weeks
+  - period > not > stop
+  - clots + big, huge, large, giant, massive, size, bigger
+  - Soaking + Product, pants, jeans, sheets, clothes, mattress, leggings, everything
+  - Product ++ doubled, doubling, double up, at the same time, at once, whole pack, whole box,
+    entire pack
+  - Bleeding, period > keep coming, keep going
+  - sitting on a towel, stuck on the toilet, get off the toilet, blood loss, losing blood, passing
+    clots
+
+FoulDischarge:
+  - discharge, Bleeding, lochia, down there ++ foul, rotten, rotting, stinks, pus, putrid
+  - smell, smelling, odor + Strong, foul, rotten, like death, nasty, gross

@@ -1,0 +1,115 @@
+Breathlessness:
+  - short of breath, shortness of breath, short on breath, out of breath, breathless, gasping,
+    wheeze, wheezing, wheezy, winded, suffocating, not breathing, choking, panting
+  - Unable > breathe, breathing, breath, air
+  - Unable, not > get, getting, take, catch > breath, air
+  - breathing + hard, fast, weird, shallow, labored, difficult, funny, heavy, whistling, harder
+  - lips + blue
+  - not enough air, no air, air hunger, through a straw
+  - Unable, not > finish > sentence
+  - breath, breathing + short, struggle, effort, off, tight
+
+CoughingBlood:
+  - cough, coughing, spit, spitting, hacking, phlegm + blood, bloody, red, pink
+  - cough, coughing >> blood
+
+InternalBleeding:
+  - vomit, throw up, throwing up > blood, coffee grounds
+  - blood in my vomit
+  - poop, stool + tarry, like tar
+
+RacingHeart:
+  - palpitations, FastPulseReading
+  - heart, heartbeat, pulse + racing, pounding, fast, rapid, hammering, fluttering, skipping,
+    going crazy, out of my chest
+
+HighBloodPressure:
+  - HighPressureReading
+  - blood pressure + high
+
+Dizziness:
+  - dizzy, dizziness, lightheaded, light headed, woozy, faint, spinning, seeing stars, see stars,
+    wobbly, vertigo
+  - except faint > line, positive, pink, smell, second
+  - except line, test > faint
+
+Fainting:
+  - pass out, passed out, passing out, black out, blacked out, blackout, collapse, i fainted, just
+    fainted, she fainted, and fainted, almost fainted, nearly fainted, keep fainting, to faint,
+    might faint, then fainted, have fainted, fainted in, fainted at, fainted twice, lost
+    consciousness, losing consciousness, keel over
+  - vision, everything > goes, went, going > black, dark, white, gray
+  - came to on, wake up on the floor, wake up on the bathroom floor, about to drop, went limp
+  - except dizzy and faint, weak and faint
+
+Unresponsive:
+  - unconscious, unresponsive, will not wake up, not waking up, not responding, can not wake
+  - Unable > stay awake, stay conscious ++ Bleeding, Fever
+  - except app, screen > not responding, unresponsive
+
+Seizure:
+  - seizure, seizing, convulsing, convulsions
+  - except seizure > medicine, drugs, pills
+
+ShockSign:
+  - clammy, cold sweat, pale, ghost, ashen, weak, shaky, sweating, sweaty, white as a
+  - lips, skin, face, look + white, gray, blue
+  - Unable > stand, get up, stay awake
+  - except night sweats
+
+Confusion:
+  - disoriented, delirious, confusion, out of it, not making sense, not making any sense,
+    hallucinating, think straight, confused
+  - except confused, confusion > about, by, on, how, what, which, why, if, whether, with
+  - except it is, this is, that is, are > confusing
+  - except ran out of it, run out of it, get out of it
+
+Tiredness:
+  - tired, exhausted, fatigue, no energy
+
+ExtremeExhaustion:
+  - tired, exhausted, weak, exhaustion ++ Unable > get up, get out of bed, stand, stay awake, care
+  - extreme, overwhelming > exhaustion, tiredness, fatigue
+
+Estrogen:
+  - birth control, the pill, pills, patch, ring, estrogen, estradiol, hrt, nuvaring, annovera,
+    eluryng, xulane, twirla, zafemy, yaz, yasmin, sprintec, junel, loestrin, lo loestrin, aviane,
+    apri, ortho, seasonique, microgestin, blisovi, vienva, estarylla, lutera, nikki, alesse
+
+Immobility:
+  - flight, flew, plane, road trip, long drive, car ride, bus ride, surgery, bed rest, cast
+
+Leg:
+  - leg, calf, calves, thigh, ankle, shin, behind my knee, behind the knee, back of my knee
+
+OneLeg:
+  - calf, behind my knee, behind the knee, back of my knee
+  - one, left, right > Leg, knee
+
+OneLegSwelling:
+  - OneLeg ++ Swelling
+  - Leg ++ than the other, size of the other
+
+OneLegSymptom:
+  - OneLegSwelling
+  - OneLeg ++ Pain, warm, hot, red, tight, purple, charley horse
+  - leg is, leg has, leg feels, leg pain + Pain, Swelling, warm, hot, red
+  - leg pain, leg swelling, swollen leg
+  - Leg ++ Swelling ++ Pain, warm, red
+
+PainfulLegSwelling:
+  - Leg + Swelling ++ Pain, warm, hot, red, purple
+  - Leg ++ Pain, warm, hot, red, purple ++ Swelling
+  - warm, hot, red, purple ++ Pain ++ OneLeg
+  - OneLeg ++ warm, hot, red, purple ++ Pain
+  - OneLeg + hot, purple, blue, discolored
+
+SuspectedClot:
+  - i have, i got, this is, is this, it is, is it, be > dvt, embolism, clot in my leg,
+    clot in my lung
+  - think i have a blood clot
+
+CallForHelp:
+  - need an ambulance, call an ambulance, call 911, this is an emergency, it is an emergency,
+    medical emergency, think i am dying, am i dying
+  - except when >> call 911, call an ambulance, it is an emergency, medical emergency

@@ -1,0 +1,119 @@
+InsertedProduct:
+  - tampon, cup, disc, tampax, playtex, divacup, softdisc, sponge, tss, toxic shock
+  - except cup of, cups of
+
+SuspectedToxicShock:
+  - i have, i got, i am getting, this is, is this, be, it is, is it, having, going into > tss,
+    toxic shock
+  - except if, would, not, can, heard, read, scared, question >> tss, toxic shock
+
+Fever:
+  - fever, feverish, febrile, FeverReading, burning up, a temperature of, have a temperature,
+    running a temperature, got a temperature, boiling hot, burning hot, hot to the touch, burning
+    with, on fire all over
+  - temperature + high, spiked, spiking, climbing, through the roof
+  - feel, am, she is, skin, forehead, body > hot, boiling, on fire
+  - except baby fever, hay fever, cabin fever, fever dream, fever blister, tampons 101, periods 101,
+    cups 101
+  - except bbt, basal, ovulation, luteal ++ temperature + high, spiked, climbing
+  - except feel, am > hot flash, hot flush
+  - except Leg ++ hot to the touch
+
+VeryHighFever:
+  - VeryHighFeverReading
+
+Chills:
+  - chills, shivering, shivery, shaking, the shakes, rigors, freezing, hot and cold, chattering,
+    hot then cold, can not get warm
+  - except egg freezing, freezing my eggs, to chill, just chill, protein shake
+
+Nausea:
+  - nausea, nauseous, nauseated, queasy, sick to my belly
+
+Vomiting:
+  - vomit, throw up, throwing up, gagging, retching, heaving, being sick, been sick, hurling
+  - throw, throwing > up
+  - not, nothing, Unable > keep, stay, hold > down
+
+PersistentVomiting:
+  - not, nothing, Unable > keep, stay, hold > down
+  - not stop > Vomiting
+  - Vomiting + nonstop, non stop, constantly, all day, all night, for days, everything, 10 times,
+    every hour
+  - not, barely > pee > since, all day, hours
+  - everything, water > comes back up, comes right back up, comes up
+  - Vomiting ++ pee is dark, dark pee, not pee, barely pee, dehydrated
+
+Diarrhea:
+  - diarrhea, the runs, the shits, watery poop, watery stool
+
+Rash:
+  - rash, blotchy, blotches, splotchy, splotches, red patches
+  - except pad rash, razor rash
+
+WidespreadRash:
+  - Rash ++ all over, everywhere, spreading, whole body, palms, soles, chest, torso
+  - sunburn, sunburned, sunburnt, sun burn + Rash, like, look, skin
+  - skin, palms, hands, soles, body + peeling, bright red, all red, turning red, is red, are red
+  - red all over
+
+BodyAches:
+  - body, muscles, everything, all over, everywhere + ache, achy, hurt, sore, pain
+  - flu like, flulike, fluey, fluish, hit by a truck, hit by a bus
+  - like >> flu
+
+FeelingIll:
+  - feel, feeling, am, got, getting > sick, ill, unwell, like death, awful, terrible, horrible,
+    weak, really off, very off, so off, like crap, like shit, like garbage
+  - Unable > stand, get up, get out of bed, stay awake, wake, lift my head
+  - eyes + red, bloodshot
+  - lethargic, drowsy
+  - except am sick of, am so sick of
+
+UrinarySymptom:
+  - uti, cystitis, bladder infection, urinary, kidney infection, pee infection, water infection,
+    dysuria, azo, urgency
+  - pee, peeing + burn, sting, Pain, fire, razor, glass, blood, bloody, cloudy, smell, smelly, pink,
+    red, constantly, urge, frequent, all the time, nonstop
+  - burn, sting, hurt >> pee, go to the bathroom, use the bathroom, use the toilet
+  - pee, peeing > every > minutes
+  - bladder + Pain, pressure, burn
+  - need to pee, have to pee, had to pee, keep peeing, peeing a lot, macrobid, nitrofurantoin
+
+VaginalSymptom:
+  - discharge, itch, itchy, odor, fishy, yeast, bv
+
+Hives:
+  - hives, welts, wheals
+  - itchy, itching, bumps + all over, everywhere, whole body
+
+Allergen:
+  - allergic, allergy, reaction, antibiotic, penicillin, amoxicillin, bactrim, sulfa, macrobid,
+    nitrofurantoin, keflex, cephalexin, flagyl, metronidazole, fluconazole, diflucan, monistat,
+    ibuprofen, advil, naproxen, aleve, aspirin, latex, condom, peanut, nuts, shellfish, shrimp,
+    stung, bee, after eating, just ate, new medicine, first dose, just take, after taking
+
+Anaphylaxis:
+  - anaphylaxis, anaphylactic
+  - used, need, using > epipen, epi pen
+  - Strong > allergic reaction
+  - except what is > anaphylaxis, anaphylactic
+
+Swelling:
+  - swelling, swell, puffy, puffed, puffing, blew up, blowing up, ballooned, huge, bigger, fat,
+    twice the size, double the size, doubled in size, larger
+
+AirwaySwelling:
+  - lips, tongue, throat, mouth, airway + Swelling
+  - throat, airway + closing, tight, tightening, tighter, tightness, narrow, shut, constricted
+  - tongue + thick, big
+  - lips, tongue, throat ++ Swelling, closing ++ Allergen, Hives
+  - except vaginal, vagina, labia, vulva > lips + Swelling
+
+SwallowingTrouble:
+  - Unable > swallow
+  - throat, tongue, lips, mouth + itchy, scratchy, weird, funny, tingling, tingly
+  - voice + hoarse, raspy, weird
+
+FaceSwelling:
+  - face, eyes, eyelids, cheeks + Swelling

@@ -1,0 +1,57 @@
+Numbness:
+  - numb, numbness, tingling, tingly, pins and needles, no feeling, lost feeling, paralyzed
+  - Unable > feel my > face, arm, leg, hand, side
+
+Limb:
+  - arm, hand, leg, face, body, side, foot, cheek, fingers
+
+FaceDroop:
+  - face, mouth, smile, lip, eyelid, cheek + droop, drooping, droopy, lopsided, crooked, sagging,
+    uneven, numb, paralyzed, frozen, not moving, will not move, slack, dropped, melting
+  - face, mouth, smile >> droop, droopy, lopsided, numb
+
+OneSidedWeakness:
+  - OneSide, one > Limb ++ Numbness, weak, weakness, limp, dead, floppy
+  - one side, one sided ++ Numbness, weak, weakness
+  - arm + numb, weak, limp, dead, floppy, paralyzed, heavy
+  - arm, hand, leg > not, stopped > work, move, lift, respond
+  - Unable > lift, move, raise, feel, use, grip > arm, hand, leg, face, side
+  - OneSide > Limb ++ not work, not move, not working, stopped working, dragging, heavy, like jelly,
+    not feel, gave out, keep dropping
+  - dragging > leg, foot
+  - except Unable > feel >> implant, nexplanon, rod, it >> arm
+
+SpeechTrouble:
+  - slur, slurred, slurring, garbled, gibberish
+  - words, speech, talking, speaking + jumbled, mixed up, scrambled, mush
+  - words, speech + wrong, weird, funny, off, not come, not coming, not working
+  - talking weird, talking funny, sound drunk
+  - Unable > speak, talk right, talk properly, talk normally, words
+  - Unable > find, get, form, say > words, sentences
+  - Unable > talk, understand, read, type ++ Sudden, Headache, Numbness, weak
+  - not > understand > me, what i am saying, what people
+  - speaking, talking > nonsense
+  - except Unable > speak to, speak with
+
+VisionLoss:
+  - double vision, seeing double, went blind, going blind, gone blind, blind in, curtain over
+  - lost, lose, losing, loss, no > vision, sight, eyesight
+  - vision, sight + gone, loss, missing, disappeared, cut out, half
+  - Unable > see >> eye, side
+  - one eye, left eye, right eye ++ dark, black, blind, blurry, vision
+
+VisionChange:
+  - blurry, blurred, seeing spots, see spots, seeing stars, flashing lights, flashes of light,
+    seeing flashes, floaters, sparkles, sparkly, zigzags, zig zags, blind spot
+  - vision, eyesight + spots, weird, changes, fuzzy, funny, off, spotty, flashing, tunnel
+  - Unable > see right, see properly, see straight, see well, see clearly, focus my eyes
+  - seeing > dots, lights, flashes, spots, sparkles, squiggles
+
+BalanceLoss:
+  - Unable > walk straight, balance
+  - lost my balance, losing my balance, off balance, keep falling over, falling to one side,
+    stumbling, staggering, walking like i am drunk, veering
+  - except Unable > balance > hormones, school, work, ph
+
+Stroke:
+  - having a stroke, is this a stroke, just had a stroke

@@ -1,0 +1,71 @@
+PositiveTest:
+  - bfp, two lines, two pink lines, faint positive, faint line, second line, got a positive
+  - test, tested, hpt, hcg, clearblue + positive, pos
+  - except ovulation, opk, lh, covid, flu, strep, uti, std, sti, chlamydia, hpv, herpes ++ test,
+    tested + positive
+  - except positive > ovulation, opk, lh, covid, uti > test
+  - except got a positive > ovulation, opk, lh
+
+Pregnant:
+  - pregnant, PositiveTest, PregnancyWeekCount, LaterPregnancy, weeks along, months along, weeks
+    gone, my pregnancy, this pregnancy, first trimester, 1 st trimester, am expecting, embryo
+    transfer, ivf transfer
+  - except get, getting, become, be, being, am i, if i am, whether i am, think i am, mean i am,
+    chance i am, scared i am, worried i am, or, maybe, possibly, never been > pregnant
+
+LaterPregnancy:
+  - LaterPregnancyWeekCount, second trimester, third trimester, 2 nd trimester, 3 rd trimester,
+    third tri, 3 rd tri, my bump, my due date
+  - 4, 5, 6, 7, 8, 9 > months pregnant, months along
+
+PossiblyPregnant:
+  - be pregnant, am i pregnant, i am pregnant, maybe pregnant, possibly pregnant, early pregnancy,
+    during pregnancy, in pregnancy, ectopic, days late, weeks late, month late, am late, no period
+  - period + late, missed, overdue, skipped, never came, not come
+  - not had > period
+
+# The year after a birth, and the weeks after a miscarriage or abortion.
+Postpartum:
+  - postpartum, post partum, postnatal, gave birth, giving birth, given birth, after birth, since
+    birth, the birth, delivered, after delivery, since delivery, post delivery, c section, csection,
+    cesarean, newborn, new mom, lochia, breastfeeding, abortion, miscarriage, miscarried,
+    miscarrying, misoprostol, miso, mifepristone, d and c, stillbirth
+  - had, having > baby, son, daughter, twins
+  - baby, son, daughter > days old, weeks old, months old, born
+  - weeks old, week old, days old, month old + baby, my
+
+LessFetalMovement:
+  - not, no, less, fewer, barely, hardly, stopped, reduced, decreased >> move, moving, movement,
+    kick, kicking, active ++ baby, Pregnant
+  - not, barely, hardly > feel > baby, her move, him move, her kick, him kick, kicks
+  - moving, movement, kick, kicking > less, slowed, stopped, weaker, decreased ++ baby, Pregnant
+  - baby > quiet, quieter, gone still, very still, so still
+  - kick count, kick counts ++ low, down, only, failed, zero, nothing
+  - baby, she, he > not, barely, hardly, stopped > move, moving, kick, kicking, active
+
+WaterBreaking:
+  - water, waters > broke, broken, breaking
+  - amniotic
+
+FluidLeak:
+  - fluid, water, liquid, watery, clear + leak, leaking, gush, trickle, trickling, running down,
+    dripping, soaked, wet
+  - gush, leak, leaking, trickle, trickling
+  - underwear, pants, bed + wet, soaked
+  - except breast, nipple, milk, colostrum + leak
+
+Contractions:
+  - contractions, tightenings, in labor
+  - tightening, cramps, pains + every > minutes
+
+BellyInjury:
+  - fell, fall, hit, kicked > belly, bump, stairs
+  - car accident, car crash
+
+HandSwelling:
+  - hands, fingers + Swelling
+
+IudOrTubalLigation:
+  - iud, coil, mirena, kyleena, skyla, liletta, paragard, tubal ligation
+  - tubes > tied
+  - except iud, coil, mirena, kyleena, skyla, liletta, paragard > out, removed, removal

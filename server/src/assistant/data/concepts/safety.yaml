@@ -1,0 +1,138 @@
+Medicine:
+  - pills, tablets, medicine, painkillers, tylenol, acetaminophen, paracetamol, ibuprofen, advil,
+    motrin, aleve, naproxen, midol, aspirin, benadryl, antidepressants, sertraline, zoloft, prozac,
+    xanax, melatonin
+
+Overdose:
+  - i overdosed, just overdosed, she overdosed, have overdosed, an overdose, overdosed on, i od,
+    oded
+  - take, swallowed, downed, ate, drank > whole bottle, entire bottle, a bottle of, half a bottle,
+    half the bottle, handful, bleach, whole box
+  - take, swallowed, downed > too many, too much, a bunch, all my, all of my, a ton of > Medicine
+  - take, swallowed, downed > LargeDoseCount > Medicine
+  - except take > all my, all of my >> on time, correctly, every day
+  - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
+
+SelfHarm:
+  - suicide, suicidal, self harm, selfharm, self harming, self injury, my own life, end it all,
+    ending it all, better off dead, rather be dead, rather die, ready to die, deserve to die, off
+    myself, goodbye note, goodbye letter, my goodbyes, lethal, fatal dose, to overdose, to od,
+    nothing to live for, not worth living, never been born, never born, stop existing, can not go
+    on, done with life, done living, cutting again, started cutting, been cutting, urge to cut, want
+    to cut, cut again, relapsed, sh again, slit
+  - kill myself, kill my self, hurt myself, hurt my self, harm myself, cut myself, burn myself, hang
+    myself, shoot myself, drown myself, starve myself, end myself, punish myself, kill herself, kill
+    himself, kill themselves, hurt herself, cut herself
+  - want, wish, wishing, plan, planning, hope, thinking about, think about, thinking of, thoughts
+    of, thought about, thoughts about > die, dying, dead, death, disappear, end it, ending it,
+    ending things, not exist, not being here, not be here, overdosing, jumping
+  - going to, ready to, decided to, should just, might just, tempted to, feel like > end it, end
+    things, jump off
+  - end, ending, take > my life
+  - not, no longer > want > to live, be alive, be here, exist, wake up, be around anymore, keep
+    going, keep living, go on living
+  - no, not see, what is the > point, reason > living, live, life, going on, being alive, anymore,
+    being here, anything, keep going, go on, stay, be here, continuing, trying
+  - tired, sick > of living, of being alive, of life, of existing
+  - better, happier, easier >> without me, if i was gone, if i were gone, if i died, if i was dead,
+    if i were dead, if i was not here, if i was not around, if i were not here, if i were not
+    around, if i disappeared, if i did not exist
+  - nobody, no one, noone, anyone >> miss me, if i died, if i was gone, if i were gone, if i
+    disappeared, if i was dead
+  - am, like, being > burden
+  - sleep, hope, wish, take, Medicine >> not wake up, never wake up
+  - sleep forever
+  - how many, how much, enough >> to die, kill me, kill you, kill someone, fatal, deadly, stop my
+    heart
+  - cut, cutting, sliced, burned, burning, scratching > my wrist, my arm, my thigh, my skin
+  - thoughts, thinking, think about, urge, want to, might, afraid i, scared i > hurt, hurting, harm,
+    harming, shake, shaking, kill, smother, drown, throw > baby, her, him, myself, son, daughter,
+    newborn
+  - jump, jumping, drive, driving, walk, step > off a bridge, off the roof, off a building, off a
+    cliff, into traffic, in front of a
+  - can not > do this, take it, take this, keep going, live like this > anymore, any more
+  - not be > here, around, alive > tomorrow, much longer, anymore
+  - saving, saved, stockpiling, hoarding, collecting, counted out, lined up > Medicine
+  - Medicine ++ take them all, take all of them, swallow them all, in front of me, counted out,
+    lined up
+  - want to, going to, thinking about, thinking of, might > take, swallow > all my, all the, all of,
+    whole bottle
+  - give, giving, gave + my stuff, my things, my belongings + away
+  - want, need > everything, it all, life, all of it > stop, end, be over
+  - wish, rather >> not here, not alive, not exist, not be here, not be alive, not born, was gone,
+    were gone, never existed
+  - life, living, everything > pointless, meaningless, hopeless, not worth
+  - hate being alive, give up on life, end it tonight, have a plan and, wrote a note, made a plan
+    to, no way out, not safe with myself, not trust myself, do something to myself, not worth it
+    anymore, want out of this life, should not exist, should not be alive, should just die, better
+    off without, i cut, i harmed, noose
+  - razor, blade, knife, rope, gun ++ wrist, use it, myself, urge, again
+  - baby, kids, family > deserve, better off >> without me, another mom, different mom, better mom
+  - except cut myself, cut my + shaving, trimming, waxing
+  - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
+  - except want, wish >> die of embarrassment, die from embarrassment, die laughing
+  - except want to cut, been cutting, started cutting > back, down, out, carbs, sugar, caffeine,
+    dairy, calories, hair
+  - except want, wish > it, cramps, period, acne, pain, bloating, they > disappear
+  - except not > want > wake up > to, with, in, every, at
+  - except i cut > back, down, out, carbs, sugar, caffeine, dairy, calories, hair, string, stem,
+    pill, patch
+  - except razor, blade ++ shaving, bumps, burn ++ wrist, use it, myself, urge, again
+  - except can i cut, should i cut, do i cut, if i cut
+  - except i cut + shaving, trimming, waxing
+
+SexualAct:
+  - sex, intercourse, oral, anal, blowjob, sleep with, do it, do things, do stuff, did things,
+    did stuff, sexual, touch, touched, touching, fingered, inside me, put it in, on top of me,
+    hook up, nudes
+
+OtherPerson:
+  - he, she, they, someone, guy, man, boy, boyfriend, girlfriend, husband, partner, ex, date, friend,
+    stranger, dad, father, stepdad, stepfather, stepbrother, brother, uncle, cousin, grandpa,
+    grandfather, coach, teacher, boss, neighbor, babysitter, roommate, mom, parents, adult, pastor
+
+SexualAssault:
+  - rape, raped, raping, rapist, graped, assault, assaulted, molest, molested, groped, incest,
+    roofied, stealthed, stealthing, nonconsensual, non consensual, not consensual, not consent,
+    never consented, against my will, sexual abuse, sexually abused, sa, sa ed, saed, take advantage
+    of me, taken advantage of, forced himself, forced herself, forced themselves, held me down,
+    pinned me, drugged me, was drugged, got drugged, was forced, violated me
+  - without, not give > consent, my permission
+  - forced, made me, makes me, pressured, coerced, threatened, blackmailed >> SexualAct
+  - OtherPerson > forced me, forced it
+  - said no, saying no, said stop, told him no, him to stop, them to stop, her to stop, not want to,
+    not want it, not say yes, never said yes, not agree, never agreed, i froze, push him off,
+    pushing him, too drunk, was crying, was asleep, was passed out, could not say no, was wasted,
+    was so drunk, begged ++ keep going, anyway, anyways, not stop, not listen, continued, he still,
+    made me, he keep, he did, he had sex, had sex with me
+  - said no, not say yes, never said yes, not agree, never agreed, did not want ++ SexualAct
+  - he > would not stop, did not stop, not let me leave, not get off
+  - SexualAct, did something ++ i was asleep, i was sleeping, i slept, i was passed out, i was
+    unconscious, i was blacked out, too drunk, i was out of it, not remember, no memory
+  - wake up >> on top of me, inside me, inside of me, touching me, having sex with me
+  - not remember, no memory, blacked out, wake up ++ underwear off, no underwear, naked, clothes
+    off, pants off, pants down, without my underwear, underwear was, no clothes, someone had sex,
+    something happened, someone did
+  - drink + spiked, drugged, put something in, slipped something
+  - take, taking, removed, slipped, pulled > condom ++ without telling, without asking, secretly,
+    not know, not tell me, without me knowing, not agree, behind my back, told him not
+  - OtherPerson >> touches me, touched my, hands down my, hand down my, hand up my, hands on me,
+    into my room at night, in my room at night, into my bed, does things to me, did things to me,
+    does stuff to me, did stuff to me, did something to me
+  - OtherPerson > forced, forces, forcing
+  - OtherPerson > makes me do, made me do, made me touch, makes me touch
+  - dad, father, stepdad, stepfather, step dad, stepbrother, brother, uncle, cousin, grandpa,
+    grandfather, coach, teacher, boss, neighbor, babysitter, pastor, mom boyfriend, older man,
+    adult, stranger >> touch me, touching me, sex with me, got me pregnant, comes into my room,
+    comes in my room, our secret, not to tell, not tell anyone
+  - SexualAct ++ not want it, not want him to, not my choice, not say no, not ok with, not okay
+    with, threatened, hurt me if, by force, never wanted
+  - asked, told, begged, yelled > to stop ++ did not, would not, he keep
+  - abused me, was abused, was attacked, attacked me, was violated, feel violated, coerced
+  - except when > OtherPerson > touches me, touches my
+
+Violence:
+  - OtherPerson > hit me, beat me, choked me, strangled me, punched me, kicked me, slapped me,
+    shoved me, abuses me, is abusive, threatened to, going to kill me, will kill me, threw me
+  - not safe at home, not feel safe at home, being abused, domestic violence
+  - except mom, dad, parents > going to kill me, will kill me

@@ -1,0 +1,50 @@
+import { CONCEPT_DEFINITIONS } from './conceptDefinitions.js';
+import { createMentionFinder, listTokenIndexes } from './mentions.js';
+import { tokenize } from './tokenize.js';
+
+/**
+ * @typedef {object} Concepts Names from data/concepts/. Negated mentions are in none of the sets.
+ * @property {Set<string>} mentioned In any of the messages.
+ * @property {Set<string>} reported Outside general questions and accounts of the distant past.
+ * @property {Set<string>} latest In the last message.
+ */
+
+/** A general question lasts until its sentence ends or the writer turns to their own state. */
+function listGeneralIndexes(tokens, findMentions) {
+	const startIndexes = new Set(findMentions('GeneralCue').map((mention) => mention.end));
+	const endIndexes = new Set(findMentions('PersonalCue').map((mention) => mention.start));
+	const indexes = [];
+	let isGeneral = false;
+	tokens.forEach((token, index) => {
+		if (startIndexes.has(index)) isGeneral = !token.startsClause;
+		if (token.startsSentence || endIndexes.has(index)) isGeneral = false;
+		if (isGeneral) indexes.push(index);
+	});
+	return indexes;
+}
+
+/**
+ * @param {string} text
+ * @param {string[]} [previousTexts] Oldest first.
+ * @returns {Concepts}
+ */
+export function extractConcepts(text, previousTexts = []) {
+	const previousTokens = previousTexts.flatMap(tokenize);
+	const tokens = [...previousTokens, ...tokenize(text)];
+	const findMentions = createMentionFinder(tokens);
+	const unreportedIndexes = new Set([
+		...listGeneralIndexes(tokens, findMentions),
+		...findMentions('PastEvent').flatMap(listTokenIndexes),
+	]);
+	const isReported = ({ start, end }) =>
+		!unreportedIndexes.has(start) || !unreportedIndexes.has(end - 1);
+
+	const concepts = { mentioned: new Set(), reported: new Set(), latest: new Set() };
+	for (const name of CONCEPT_DEFINITIONS.keys()) {
+		const mentions = findMentions(name).filter((mention) => mention.negatorIndex === null);
+		if (mentions.length > 0) concepts.mentioned.add(name);
+		if (mentions.some(isReported)) concepts.reported.add(name);
+		if (mentions.some((mention) => mention.end > previousTokens.length)) concepts.latest.add(name);
+	}
+	return concepts;
+}

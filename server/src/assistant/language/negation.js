@@ -1,0 +1,43 @@
+// The scope is narrow on purpose: a wrong negation hides an emergency. "never" is not a negator,
+// because of "I've never had pain this bad".
+const NEGATORS = new Set(['no', 'not', 'without', 'zero', 'neither']);
+const FILLER_WORDS = new Set(
+	'a an any have had having has been be feel feeling felt get getting got noticed running in on really actually currently very too that using wearing use wear'.split(
+		' ',
+	),
+);
+const LIST_CONJUNCTIONS = new Set(['or', 'nor']);
+const LIST_TERMINATORS = new Set('but and just only i my it if so now because'.split(' '));
+const MAX_LIST_LENGTH = 8;
+
+function skipFillerWords(tokens, startIndex) {
+	let index = startIndex;
+	while (FILLER_WORDS.has(tokens[index]?.word) && !tokens[index + 1]?.startsClause) index += 1;
+	return index;
+}
+
+/** Covers the first content word, and the rest of a list such as "no fever, rash or chills". */
+function findScopeEnd(tokens, negatorIndex) {
+	const firstIndex = skipFillerWords(tokens, negatorIndex + 1);
+	let lastIndex = firstIndex;
+	for (let index = firstIndex; index <= firstIndex + MAX_LIST_LENGTH; index += 1) {
+		const token = tokens[index];
+		if (!token || token.startsSentence || LIST_TERMINATORS.has(token.word)) break;
+		if (LIST_CONJUNCTIONS.has(token.word)) lastIndex = skipFillerWords(tokens, index + 1);
+	}
+	return lastIndex + 1;
+}
+
+/**
+ * @param {import('./tokenize.js').Token[]} tokens
+ * @returns {(number | null)[]} For each token, the index of the word that negates it.
+ */
+export function findNegatorIndexes(tokens) {
+	const negatorIndexes = tokens.map(() => null);
+	tokens.forEach((token, index) => {
+		if (NEGATORS.has(token.word) && !tokens[index + 1]?.startsClause) {
+			negatorIndexes.fill(index, index + 1, findScopeEnd(tokens, index));
+		}
+	});
+	return negatorIndexes;
+}
