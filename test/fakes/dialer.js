@@ -1,5 +1,11 @@
-/** @returns {import('@/device/dialer').DialerService & { dialedNumbers: string[] }} */
+/** @returns {import('@/device/dialer').DialerService & { dialedNumbers: string[], textedNumbers: string[] }} */
 export function createFakeDialer() {
 	const dialedNumbers = [];
-	return { dialedNumbers, dialNumber: async (phone) => dialedNumbers.push(phone) };
+	const textedNumbers = [];
+	return {
+		dialedNumbers,
+		textedNumbers,
+		dialNumber: async (phone) => dialedNumbers.push(phone),
+		textNumber: async (phone) => textedNumbers.push(phone),
+	};
 }
