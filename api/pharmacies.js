@@ -23,6 +23,16 @@ export async function searchAllPharmacies(client, query) {
 
 /**
  * @param {ApiClient} client An admin's client.
+ * @param {string} pharmacyId
+ * @returns {Promise<Schemas['Pharmacy']>}
+ */
+export async function fetchPharmacy(client, pharmacyId) {
+	const { data } = await client.get(`/admin/pharmacies/${encodeURIComponent(pharmacyId)}`);
+	return data;
+}
+
+/**
+ * @param {ApiClient} client An admin's client.
  * @param {Schemas['PharmacyFields'] & { id?: string }} pharmacy Created if it has no `id`.
  * @returns {Promise<Schemas['Pharmacy']>}
  */

@@ -1,6 +1,11 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { savePharmacy, searchAllPharmacies, searchPharmacies } from '@/api/pharmacies';
+import {
+	fetchPharmacy,
+	savePharmacy,
+	searchAllPharmacies,
+	searchPharmacies,
+} from '@/api/pharmacies';
 import { useApi } from '@/context/RuntimeProvider';
 
 /** @typedef {import('@/api/client').Schemas['Pharmacy']} Pharmacy */
@@ -32,6 +37,20 @@ export function usePharmacySearch(query) {
  */
 export function useAdminPharmacySearch(query) {
 	return useSearchQuery('all', searchAllPharmacies, query);
+}
+
+/**
+ * @param {string} pharmacyId
+ * @returns {import('@tanstack/react-query').UseQueryResult<Pharmacy>}
+ */
+export function useAdminPharmacy(pharmacyId) {
+	const { client } = useApi();
+	return useQuery({
+		queryKey: ['pharmacy', pharmacyId],
+		queryFn: () => fetchPharmacy(client, pharmacyId),
+		// An editor must not start from a cached copy.
+		gcTime: 0,
+	});
 }
 
 /** @returns {import('@tanstack/react-query').UseMutationResult<Pharmacy>} */

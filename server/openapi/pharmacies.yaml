@@ -36,14 +36,22 @@ paths:
         default:
           $ref: common.yaml#/components/responses/Error
   adminPharmacy:
+    parameters:
+      - name: pharmacyId
+        in: path
+        required: true
+        schema: { $ref: 'common.yaml#/components/schemas/Uuid' }
+    get:
+      operationId: getPharmacy
+      summary: Read one pharmacy.
+      responses:
+        '200':
+          $ref: '#/components/responses/StoredPharmacy'
+        default:
+          $ref: common.yaml#/components/responses/Error
     put:
       operationId: updatePharmacy
       summary: Replace a pharmacy's fields.
-      parameters:
-        - name: pharmacyId
-          in: path
-          required: true
-          schema: { $ref: 'common.yaml#/components/schemas/Uuid' }
       requestBody:
         required: true
         content:

@@ -26,6 +26,19 @@ export async function searchPharmacies(database, { query = '', includeInactive =
 
 /**
  * @param {Database} database
+ * @param {string} pharmacyId
+ * @returns {Promise<Pharmacy | null>}
+ */
+export async function findPharmacy(database, pharmacyId) {
+	const { rows } = await database.query(
+		`SELECT ${PHARMACY_COLUMNS} FROM pharmacies WHERE id = $1`,
+		[pharmacyId],
+	);
+	return rows[0] ?? null;
+}
+
+/**
+ * @param {Database} database
  * @param {PharmacyFields} fields
  * @returns {Promise<Pharmacy>}
  */

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 
-import { searchPharmacies } from './repository.js';
+import { ApiError } from '../errors.js';
+import { findPharmacy, searchPharmacies } from './repository.js';
 import { createPharmacy, editPharmacy } from './service.js';
 
 /**
@@ -22,6 +23,12 @@ export function createPharmaciesRouter({ pool }) {
 
 	router.post('/admin/pharmacies', async ({ user, body }, response) => {
 		response.status(201).json(await createPharmacy(pool, { actorId: user.id, fields: body }));
+	});
+
+	router.get('/admin/pharmacies/:pharmacyId', async (request, response) => {
+		const pharmacy = await findPharmacy(pool, request.params.pharmacyId);
+		if (!pharmacy) throw new ApiError('not_found', 'No pharmacy has this pharmacyId');
+		response.json(pharmacy);
 	});
 
 	router.put('/admin/pharmacies/:pharmacyId', async ({ user, params, body }, response) => {

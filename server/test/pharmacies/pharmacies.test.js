@@ -90,6 +90,14 @@ describe('/admin/pharmacies', () => {
 		expect(body.pharmacies).toEqual([pharmacy]);
 	});
 
+	it('returns one pharmacy', async () => {
+		const { id } = await createPharmacy();
+
+		const { body } = await admin.request.get(`/admin/pharmacies/${id}`);
+
+		expect(body).toEqual({ id, ...FIELDS });
+	});
+
 	it('applies an update', async () => {
 		const { id } = await createPharmacy();
 
