@@ -9,6 +9,7 @@ import ListGroup from '@/components/ui/list-group';
 import RadioRow from '@/components/ui/radio-row';
 import SwitchRow from '@/components/ui/switch-row';
 import { TEMPERATURE_UNITS } from '@/constants/cycle';
+import { useConfirmSharedChange } from '@/hooks/sharing/useConfirmSharedChange';
 import { setPaused } from '@/store/settingsActions';
 import { selectSettings, updateSettings } from '@/store/settingsSlice';
 
@@ -16,7 +17,12 @@ export default function CycleSettingsScreen() {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const settings = useSelector(selectSettings);
+	const confirmSharedChange = useConfirmSharedChange();
 	const saveSettings = (changes) => dispatch(updateSettings(changes));
+
+	async function handlePauseChange(isPaused) {
+		if (!isPaused || (await confirmSharedChange('pause'))) dispatch(setPaused(isPaused));
+	}
 
 	return (
 		<Screen title={t('settings.links.cycle')}>
@@ -41,7 +47,7 @@ export default function CycleSettingsScreen() {
 					title={t('settings.predictions.pause')}
 					subtitle={t('settings.predictions.pauseHint')}
 					isOn={settings.isPaused}
-					onChange={(isPaused) => dispatch(setPaused(isPaused))}
+					onChange={handlePauseChange}
 				/>
 			</ListGroup>
 			<TrackedCategoryList
