@@ -36,7 +36,8 @@ CREATE TABLE chat_messages (
 	sender_role text NOT NULL CHECK (sender_role IN ('patient', 'doctor')),
 	doctor_name text,
 	text text NOT NULL,
-	created_at timestamptz NOT NULL DEFAULT now(),
+	-- Unlike now(), this is read under the consult's row lock, so it ascends with sequence.
+	created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
 	PRIMARY KEY (consult_id, sequence),
 	CONSTRAINT chat_messages_client_id UNIQUE (consult_id, id)
 );

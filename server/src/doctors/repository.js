@@ -9,7 +9,7 @@
  * @property {string[]} states Where the doctor is licensed.
  */
 
-// The doctor's app reads the queue every 30 seconds while it is in the foreground.
+// The doctor's app reads the queue every 15 seconds while it is in the foreground.
 const ONLINE_WINDOW_SECONDS = 90;
 const MAX_QUEUE_LENGTH = 100;
 

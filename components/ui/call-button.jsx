@@ -1,0 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesProvider';
+
+import Button from './button';
+import { showToast } from './toast';
+
+/** @param {Parameters<typeof Button>[0] & { phone: string }} props */
+export default function CallButton({ phone, ...buttonProps }) {
+	const { t } = useTranslation();
+	const { dialer } = useServices();
+	const call = useMutation({
+		mutationFn: () => dialer.dialNumber(phone),
+		onError: () => showToast(t('consult.callFailure', { phone }), 'error'),
+	});
+
+	return <Button icon="call" onPress={() => call.mutate()} {...buttonProps} />;
+}
