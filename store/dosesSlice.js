@@ -40,3 +40,13 @@ export default dosesSlice.reducer;
 
 /** @type {(state: object) => Dose[]} Ascending by due date. */
 export const selectDoses = createSelector([(state) => state.doses], listYearKeyedRecords);
+
+/**
+ * Finds single doses without listing the history.
+ *
+ * @type {(state: object) => (key: Pick<Dose, 'birthControlId' | 'dueDate'>) => Dose | null}
+ */
+export const selectDoseLookup = createSelector([(state) => state.doses], (doses) => (key) => {
+	const record = doses[getYearKey(key.dueDate)]?.[getDoseKey(key)];
+	return record && !record.isDeleted ? record : null;
+});

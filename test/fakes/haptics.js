@@ -1,4 +1,9 @@
-// SKELETON: the owning feature replaces this file.
+/** @returns {import('@/device/haptics').HapticsService & { playedEffects: string[] }} */
 export function createFakeHaptics() {
-	return {};
+	const playedEffects = [];
+	return {
+		playedEffects,
+		playSuccess: async () => void playedEffects.push('success'),
+		playWarning: async () => void playedEffects.push('warning'),
+	};
 }

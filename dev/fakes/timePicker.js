@@ -1,4 +1,0 @@
-// SKELETON: the owning feature replaces this file.
-export function createFakeTimePicker() {
-	return {};
-}

@@ -1,2 +1,0 @@
-// SKELETON: the owning feature replaces this file.
-export const timePicker = {};
