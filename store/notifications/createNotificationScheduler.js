@@ -1,9 +1,8 @@
 import { toDateString } from '@/lib/dates';
-import { planNotifications } from '@/lib/reminders/planNotifications';
-import { getNotificationBody } from '@/locales/getNotificationBody';
 
 import { setNotificationPermission, setSchedulingFailed } from '../notificationStatusSlice';
 import { selectNotificationInputs } from '../selectors/notifications';
+import { buildRequests } from './buildRequests';
 
 /**
  * @typedef {object} NotificationScheduler Runs are queued. Their promises never reject: a failure
@@ -37,15 +36,10 @@ export function createNotificationScheduler(store, { notifications, locale }) {
 		return selectNotificationInputs(store.getState(), toDateString(new Date()));
 	}
 
-	function buildRequests() {
+	function listExpectedRequests() {
 		const inputs = readInputs();
 		if (inputs.permission !== 'granted') return [];
-		return planNotifications({ ...inputs, now: Date.now(), timeZone: locale.getTimeZone() }).map(
-			({ messages, series, ...request }) => ({
-				...request,
-				body: getNotificationBody(messages, inputs.isDetailed),
-			}),
-		);
+		return buildRequests({ ...inputs, now: Date.now(), timeZone: locale.getTimeZone() });
 	}
 
 	async function scheduleIfChanged(request, pendingIds) {
@@ -57,7 +51,7 @@ export function createNotificationScheduler(store, { notifications, locale }) {
 
 	async function updatePending() {
 		const pendingIds = await notifications.listPendingIds();
-		const requests = buildRequests();
+		const requests = listExpectedRequests();
 		const staleIds = pendingIds.filter((id) => !requests.some((request) => request.id === id));
 		// Canceling comes first, to stay within the phone's limit.
 		await Promise.all(staleIds.map((id) => notifications.cancel(id)));

@@ -1,15 +1,16 @@
-import { createElement } from 'react';
+import { createRef, useImperativeHandle } from 'react';
 
-// A host element, because the logic tests load this file without React Native.
-function Picker({ label, time, onChange }) {
-	return createElement('TextInput', {
-		'aria-label': `${label} picker`,
-		value: time,
-		onChangeText: onChange,
-	});
-}
-
-/** @returns {import('@/device/timePicker').TimePickerService} A text input that takes `HH:mm`. */
+/**
+ * @returns {import('@/device/timePicker').TimePickerService & { pickTime: (time: string) => void }}
+ *   `pickTime` throws unless a picker is open.
+ */
 export function createFakeTimePicker() {
-	return { Picker };
+	const openPickerRef = createRef();
+
+	function Picker({ onChange }) {
+		useImperativeHandle(openPickerRef, () => ({ onChange }));
+		return null;
+	}
+
+	return { Picker, pickTime: (time) => void openPickerRef.current.onChange(time) };
 }
