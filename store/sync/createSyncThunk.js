@@ -5,7 +5,8 @@ import { RUN_TYPE_PREFIX, selectSyncStatus } from '../syncStatusSlice';
 
 /**
  * @typedef {object} SyncRun One sync or storage switch. `resetState`, an expired session, a change
- *   of account and a later run each cancel it, after which `dispatch` and `sendRequest` throw.
+ *   of account, leaving Remote mode and a later run each cancel it. `dispatch` and `sendRequest`
+ *   then throw.
  * @property {(action: any) => void} dispatch
  * @property {() => object} getState
  * @property {(request: Function, options?: object) => Promise<any>} sendRequest Calls a function
@@ -22,6 +23,7 @@ import { RUN_TYPE_PREFIX, selectSyncStatus } from '../syncStatusSlice';
 export function createSyncThunk(name, operation, options) {
 	async function startRun(argument, { dispatch, getState, requestId, extra }) {
 		const { api, persistence } = extra;
+		const wasRemote = selectProfile(getState()).storageMode === 'remote';
 		// This may create the account, so `userId` is read after it.
 		await api.getToken();
 		const { userId } = selectProfile(getState());
@@ -29,7 +31,8 @@ export function createSyncThunk(name, operation, options) {
 		function assertActive() {
 			const profile = selectProfile(getState());
 			const isSameSession = profile.isOnboarded && profile.userId === userId;
-			if (!isSameSession || selectSyncStatus(getState()).runId !== requestId) {
+			const hasLeftRemote = wasRemote && profile.storageMode !== 'remote';
+			if (!isSameSession || hasLeftRemote || selectSyncStatus(getState()).runId !== requestId) {
 				throw new Error(`Sync run ${requestId} was cancelled`);
 			}
 		}

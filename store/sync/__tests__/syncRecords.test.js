@@ -169,6 +169,7 @@ describe('a wrong clock', () => {
 describe.each([
 	['the phone is erased', () => phone.persistence.erase()],
 	['the account changes', () => phone.dispatch(updateProfile({ userId: 'another-user' }))],
+	['the mode becomes Local', () => phone.dispatch(updateProfile({ storageMode: 'local' }))],
 	['the sync state is reset', () => phone.dispatch(resetSyncState())],
 ])('a download in progress when %s', (title, interruptSync) => {
 	beforeEach(async () => {
