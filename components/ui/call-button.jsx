@@ -6,14 +6,16 @@ import { useServices } from '@/context/ServicesProvider';
 import Button from './button';
 import { showToast } from './toast';
 
-/** @param {Parameters<typeof Button>[0] & { phone: string }} props */
-export default function CallButton({ phone, ...buttonProps }) {
+/** @param {Parameters<typeof Button>[0] & { phone: string, isText?: boolean }} props */
+export default function CallButton({ phone, isText = false, ...buttonProps }) {
 	const { t } = useTranslation();
 	const { dialer } = useServices();
 	const call = useMutation({
-		mutationFn: () => dialer.dialNumber(phone),
+		mutationFn: () => (isText ? dialer.textNumber(phone) : dialer.dialNumber(phone)),
 		onError: () => showToast(t('consult.callFailure', { phone }), 'error'),
 	});
 
-	return <Button icon="call" onPress={() => call.mutate()} {...buttonProps} />;
+	return (
+		<Button icon={isText ? 'chatbubble' : 'call'} onPress={() => call.mutate()} {...buttonProps} />
+	);
 }
