@@ -93,7 +93,7 @@ export async function answerMessage(dependencies, message) {
 
 	if (triage.level === 'urgent') {
 		const { text, contacts } = getUrgentAdvice(triage.category);
-		return { ...answer, text: joinParagraphs(['Seek urgent care.', text]), contacts };
+		return { ...answer, text: joinParagraphs(['Seek urgent care', text]), contacts };
 	}
 	const content =
 		triage.level === 'diagnosis_request'

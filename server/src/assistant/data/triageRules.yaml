@@ -34,7 +34,7 @@ urgentRules:
     unless: [HourlySoaking, HeavyBleeding]
   - category: toxic_shock
     signs: [WidespreadRash]
-    plus: [Fever, Vomiting, Dizziness, Fainting]
+    plus: [FeelingIll, Fever, Vomiting, Dizziness, Fainting]
   - category: toxic_shock
     signs: [SuspectedToxicShock]
 
@@ -60,6 +60,10 @@ urgentRules:
     context: [PossiblyPregnant]
     signs: [BellyPain, Bleeding]
     plus: [Dizziness, ShockSign]
+  - category: ectopic_pregnancy
+    signs: [ShoulderPain]
+    plus: [OneSidedPain, BellyPain, Bleeding]
+    unless: [Recurring]
 
   - category: pregnancy_warning
     signs: [LessFetalMovement, WaterBreaking]
@@ -96,7 +100,21 @@ urgentRules:
     signs: [HourlySoaking, Hemorrhage]
   - category: heavy_bleeding
     context: [HeavyBleeding]
-    signs: [Dizziness, Fainting, Breathlessness, ChestPain, RacingHeart, ShockSign, Confusion]
+    signs:
+      [
+        Dizziness,
+        Fainting,
+        VisionChange,
+        Breathlessness,
+        ChestPain,
+        RacingHeart,
+        ShockSign,
+        Confusion,
+      ]
+  - category: heavy_bleeding
+    signs: [Bleeding, Soaking]
+    plus: [Dizziness, RacingHeart, ShockSign]
+    unless: [Recurring, Mild]
 
   - category: stroke
     signs: [SuddenSevereHeadache]
@@ -107,6 +125,10 @@ urgentRules:
     context: [Estrogen, Sudden]
     signs: [VisionChange]
     plus: [Headache, Numbness, Dizziness]
+  - category: stroke
+    signs: [VisionChange]
+    plus: [PersistentHeadache, Numbness, Sudden]
+    unless: [Recurring]
 
   - category: blood_clot
     signs: [ChestPain, CoughingBlood, PainfulLegSwelling, OneLegSwelling, SuspectedClot]
@@ -129,11 +151,15 @@ urgentRules:
     plus: [Vomiting, Nausea, Dizziness, ShockSign, Strong]
   - category: severe_pelvic_pain
     signs: [StrongPain, OneSidedPain]
-    plus: [Sudden, Vomiting, ShockSign]
+    plus: [Sudden, Vomiting, ShockSign, Dizziness, Incapacity]
     unless: [Recurring]
   - category: severe_pelvic_pain
     signs: [OneSidedPain]
     plus: [StrongPain, Worsening, Nausea]
+    unless: [Recurring]
+  - category: severe_pelvic_pain
+    signs: [SharpPain]
+    plus: [Worsening, Nausea, Persistent]
     unless: [Recurring]
 
   - category: other_emergency
@@ -148,12 +174,30 @@ urgentRules:
     signs: [Fever]
     plus: [StiffNeck, Confusion, Rash, FoulDischarge, RacingHeart, Dizziness, Vomiting, BackPain]
 
+  # For wording that no rule above knows: a sign of acute illness, told as an emergency.
+  - category: other_emergency
+    signs:
+      - Fever
+      - Chills
+      - Vomiting
+      - Dizziness
+      - Confusion
+      - Numbness
+      - RacingHeart
+      - HeavyBleeding
+      - StrongPain
+      - Hives
+      - WidespreadRash
+    plus: [Sudden, Worsening, Severe, Incapacity, Distress, ShockSign]
+    unless: [Recurring, Mild]
+
 # These read the last message only.
 diagnosisRules:
   - signs: [DiagnosisRequest]
   # A symptom beside a guess, as in "green discharge. chlamydia?"
   - context: [Condition]
-    signs: [Pain, Bleeding, VaginalSymptom, Bloating, Tiredness, Nausea, Rash, BreastSymptom]
+    signs:
+      [Pain, Irritation, Bleeding, VaginalSymptom, Bloating, Tiredness, Nausea, Rash, BreastSymptom]
     unless: [KnownCondition, AdviceRequest, GeneralCue]
 
 # The category of a diagnosis request; `other` when none matches.

@@ -89,6 +89,7 @@ they are: theyre
 though: tho
 through: thru
 throw: threw, thrown
+times: x
 very: v
 vomit: puke, puked, puking, pukes, barf, barfed, barfing
 wake: woke, woken

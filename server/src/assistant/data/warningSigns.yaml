@@ -31,7 +31,7 @@
   text: One leg is swollen, warm or painful, especially if your birth control has estrogen.
 - concepts: [Hives, Rash, FaceSwelling]
   text: Your lips, tongue or throat swell, or you have trouble breathing or swallowing.
-- concepts: [VaginalSymptom]
+- concepts: [VaginalSymptom, VaginalInfection]
   text: Unusual discharge or itching comes with a fever or pain low in your belly.
 - concepts: [Bloating]
   text: Your belly turns hard and very painful, or you keep throwing up.

@@ -9,7 +9,7 @@ const LATER_PREGNANCY_WEEKS = { min: 14, max: 42 };
 const ABOUT_AN_HOUR_MINUTES = { min: 1, max: 90 };
 // Slightly under one an hour, because people round both numbers.
 const MIN_PRODUCTS_PER_HOUR = 0.8;
-const LARGE_DOSE_COUNT = { min: 8, max: 199 };
+const LARGE_COUNT = { min: 6, max: 199 };
 const WINDOW_LENGTH = 10;
 
 const TEMPERATURE_WORDS = ['temperature', 'fever', 'thermometer', 'degrees', 'f', 'c', 'running'];
@@ -81,8 +81,8 @@ function isMinuteCount(quantity) {
 	return isInRange(quantity, ABOUT_AN_HOUR_MINUTES) && quantity.wordsAfter[0] === 'minutes';
 }
 
-function isLargeDoseCount(quantity) {
-	return isInRange(quantity, LARGE_DOSE_COUNT) && !OTHER_UNITS.test(quantity.wordsAfter[0]);
+function isLargeCount(quantity) {
+	return isInRange(quantity, LARGE_COUNT) && !OTHER_UNITS.test(quantity.wordsAfter[0]);
 }
 
 /** Reads "5 pads in 3 hours". With no number of hours, as in "2 pads an hour", it takes one. */
@@ -104,7 +104,7 @@ export const MEASUREMENT_TESTS = new Map([
 	['PregnancyWeekCount', isPregnancyWeekCount],
 	['LaterPregnancyWeekCount', isLaterPregnancyWeekCount],
 	['MinuteCount', isMinuteCount],
-	['LargeDoseCount', isLargeDoseCount],
+	['LargeCount', isLargeCount],
 	['HourlyProductCount', isHourlyProductCount],
 ]);
 

@@ -24,6 +24,7 @@ const SPACING_REPLACEMENTS = [
 	[/\bw\//g, 'with '],
 	[/\/(?=hr|hour)/g, ' per '], // 2 pads/hr
 	[/\//g, ' or '],
+	[/(?<=\b\d\d)\+[0-6]\b/g, ' weeks '], // 38+2
 	[/[+&]/g, ' and '],
 	[/%/g, ' percent '],
 	[/°/g, ' degrees '],

@@ -23,7 +23,7 @@
   title: Logging in Sorrel
   keywords: >-
     log, log period, log symptoms, edit period, add past period, wrong date, track, record, import,
-    enter, custom symptom
+    enter, custom symptom, how do i log, where do i log
   text: >-
     Tap Log today on Home, or any past day on the calendar, to add or change a period, symptoms and
     more. In More, you can choose what to track and import history from another app.

@@ -127,7 +127,8 @@
 - id: injection
   title: The shot
   keywords: >-
-    depo, depo provera, birth control shot, the shot, injection, late for shot, late for depo
+    depo, depo provera, birth control shot, the shot, injection, late for shot, late for depo, week
+    late for my depo, week late for my shot
   text: >-
     The shot is a dose of progestin every 13 weeks. Spotting is common at first, periods often stop
     later, and some people gain weight. If it's been over 15 weeks since your last one, use condoms
@@ -205,7 +206,8 @@
   title: After taking emergency contraception
   keywords: >-
     after plan b, took plan b, plan b side effects, plan b period, plan b late, plan b delay, plan b
-    mess up cycle, plan b worked, took morning after pill, bleeding after plan b
+    mess up cycle, plan b worked, took morning after pill, bleeding after plan b, after emergency
+    contraception
   text: >-
     The pills work by delaying ovulation, so your next period may be up to a week early or late.
     Spotting and nausea are common. If you throw up within 3 hours, ask a pharmacist about another

@@ -3,7 +3,7 @@
   personalTopic: ovulation
   keywords: >-
     ovulation, ovulate, when do i ovulate, fertile window, fertile days, most fertile, am i fertile,
-    signs of ovulation, egg released, best time to conceive
+    signs of ovulation, egg released, best time to conceive, ovulate twice a month
   text: >-
     Ovulation is when an ovary releases an egg, usually about two weeks before the next period.
     Sperm can live 5 days and the egg about one, so pregnancy is most likely from sex in the 5 days

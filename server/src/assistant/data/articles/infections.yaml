@@ -57,7 +57,8 @@
   title: Washing and caring for your vulva
   keywords: >-
     wash, clean down there, clean vagina, soap, scented, douche, hygiene, feminine wash, wipes, ph
-    balance, shave, pubic hair, ingrown hair, razor bumps, vulva, smell on period
+    balance, shave, pubic hair, ingrown hair, razor bumps, vulva, smell on period, normal for my
+    period to smell
   text: >-
     The vagina cleans itself. Wash only the outside, with warm water and a mild, unscented soap if
     you like. Douches, sprays and scented products upset the natural balance and make irritation and

@@ -41,7 +41,7 @@
   title: Perimenopause and menopause
   keywords: >-
     perimenopause, menopause, perimenopausal, what age menopause, periods stop for good, periods
-    changing in forties, bleeding after menopause
+    changing in forties, bleeding after menopause, first signs of menopause
   text: >-
     Perimenopause is the years before periods end, usually starting in the 40s. Cycles get less
     predictable, and sleep and mood can change. Menopause is 12 months without a period, and

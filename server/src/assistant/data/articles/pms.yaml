@@ -43,7 +43,7 @@
   title: Bloating and gas
   keywords: >-
     bloated, bloating, gas, gassy, fart, puffy, water retention, water weight, swollen belly, jeans
-    tight, gain weight before period, weigh more on period
+    tight, gain weight before period, weigh more on period, pounds before period
   text: >-
     Before a period the body holds extra water and digestion slows, so you may feel puffy or weigh a
     little more for a few days. Drink water, eat slowly, take a walk, and cut back on salt and fizzy

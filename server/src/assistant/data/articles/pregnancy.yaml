@@ -120,7 +120,7 @@
   title: Options for an unplanned pregnancy
   keywords: >-
     abortion, abortion pill, unplanned pregnancy, unwanted pregnancy, do not want to be pregnant,
-    end a pregnancy, adoption, mifepristone, misoprostol
+    end a pregnancy, adoption, mifepristone, misoprostol, how does the abortion pill work
   text: >-
     You can continue the pregnancy and parent, choose adoption, or have an abortion with medicine or
     a procedure. The decision is yours. Laws and time limits differ by state, so talk with a
@@ -146,7 +146,8 @@
 - id: postpartum-depression
   title: Mood after giving birth
   keywords: >-
-    postpartum depression, ppd, baby blues, sad after baby, postpartum anxiety
+    postpartum depression, ppd, baby blues, sad after baby, postpartum anxiety, mood after giving
+    birth
   text: >-
     Feeling teary and overwhelmed for several days after birth is common. Sadness, worry or numbness
     that's strong or lasts over two weeks needs a doctor, any time in the first year. It isn't your

@@ -20,11 +20,13 @@ AboutHourly:
   - except every > days, weeks
 
 WithinAnHour:
-  - in an hour, in 1 hour, in a hour, under an hour, than an hour, within an hour, within the hour,
-    half an hour, half hour, in minutes, within minutes, even an hour, last an hour, like an hour,
-    about an hour, the last hour, the past hour, barely an hour, after an hour, as soon as i,
-    as fast as i, faster than i
+  - in an hour, in 1 hour, in a hour, within the hour, half an hour, half hour, in minutes, within
+    minutes, even an hour, last an hour, like an hour, about an hour, the last hour, the past hour,
+    after an hour, as soon as i, as fast as i, faster than i, before the hour, before an hour, not
+    an hour
   - in, within, after, last, under > MinuteCount
+  - less than, less then, under, within, not even, barely, only > an hour, a hour, 1 hour
+  - except in, about, like, half > hour ago, minutes ago
 
 HourlySoaking:
   - Product, Soaking, change, changing, empty ++ AboutHourly
@@ -35,6 +37,10 @@ HourlySoaking:
     hour, plus an hour
   - Product > not keep up, not keeping up
   - already, again + Soaking ++ minutes ago, an hour ago, just changed, just put
+  - ManyProducts
+  - 2, 3, 4, 5, 6 > Product ++ WithinAnHour
+  - Product + WithinAnHour ++ again, new one, another, keep
+  - except Product > hour ago, hour before, hour after
 
 Hemorrhage:
   - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood,
@@ -59,7 +65,14 @@ HeavyBleeding:
   - Bleeding, period > keep coming, keep going
   - sitting on a towel, stuck on the toilet, get off the toilet, blood loss, losing blood, passing
     clots
+  - Bleeding + way more, more than normal, more than usual, more than ever, loads
+  - change, changed, ruined > sheets, pants, clothes, mattress ++ twice, again, times
 
 FoulDischarge:
   - discharge, Bleeding, lochia, down there ++ foul, rotten, rotting, stinks, pus, putrid
   - smell, smelling, odor + Strong, foul, rotten, like death, nasty, gross
+
+ManyProducts:
+  - LargeCount > Product ++ since, already, so far, this morning, this afternoon, tonight, only
+    noon, few hours, couple hours, couple of hours
+  - Soaking > 3, 4, 5 > Product ++ since, already, in a row, back to back, few hours, couple hours

@@ -41,6 +41,7 @@ Fainting:
   - vision, everything > goes, went, going > black, dark, white, gray
   - came to on, wake up on the floor, wake up on the bathroom floor, about to drop, went limp
   - except dizzy and faint, weak and faint
+  - except pass out > couch, sofa, bed, nap, asleep
 
 Unresponsive:
   - unconscious, unresponsive, will not wake up, not waking up, not responding, can not wake
@@ -54,7 +55,7 @@ Seizure:
 ShockSign:
   - clammy, cold sweat, pale, ghost, ashen, weak, shaky, sweating, sweaty, white as a
   - lips, skin, face, look + white, gray, blue
-  - Unable > stand, get up, stay awake
+  - Incapacity
   - except night sweats
 
 Confusion:

@@ -1,14 +1,17 @@
 PregnancyCondition:
-  - pregnant, pregnancy, miscarriage, miscarry, miscarrying, miscarried, implantation, ectopic,
-    knocked up
-  - except get, getting, become, while, when, during, in, prevent, weeks, after > pregnant, pregnancy
+  - pregnant, pregnancy, miscarriage, miscarry, miscarrying, miscarried, implantation bleeding,
+    implantation cramps, implantation spotting, this implantation, it implantation, or implantation,
+    ectopic, knocked up
+  - except get, getting, become, while, when, during, in, prevent, weeks, months, look, not, after >
+    pregnant, pregnancy
   - except pregnancy test
 
 HormonalCondition:
   - pcos, polycystic, menopause, menopausal, perimenopause, perimenopausal, peri, thyroid,
     hypothyroid, hypothyroidism, hyperthyroidism, hashimotos, imbalance, infertile, infertility,
     sterile, amenorrhea, insulin resistance, low progesterone, low estrogen, high testosterone,
-    estrogen dominance, ovarian failure, ovarian insufficiency, anovulation
+    estrogen dominance, ovarian failure, ovarian insufficiency, anovulation, phase defect, out of
+    whack, hormones off, hormone problem, hormone issue
 
 PelvicCondition:
   - endometriosis, endo, adenomyosis, adeno, fibroids, cyst, polyp, pid, pelvic inflammatory,
@@ -64,7 +67,8 @@ DiagnosisRequest:
     might it be, would that be, if this is, if it is, whether this is, whether it is, think it is,
     think this is, sound like, look like, seem like, point to, count as, qualify as, qualify for,
     confirm, rule out, has to be, must be, does that mean, does this mean, criteria for > Condition
-  - is this, is my, are my, are these, could my, could this, does my, do my >> Condition
+  - is this, this is, do these, does this, if this, is my, are my, are these, could my, could this,
+    does my, do my >> Condition
   - Condition > do i have, is this, is it, have i got, did i get, or not, or just, or nah, yes or
     no, right
   - do i have them, do i have this, what condition, which condition, what disease, which disease,
@@ -77,12 +81,20 @@ DiagnosisRequest:
     with > Condition
   - is the, is that, are the, are those > lump, bump, pain, rash, sore, spot, itching, discharge,
     bleeding >> Condition
+  - something is wrong with, something wrong with, anything wrong with, give me something, catch
+    something, caught something, what is it, what is this, what is happening to me, what is the
+    cause, what is my problem, what is my issue, what does this mean i have, what explains
+  - am i right ++ Condition
+  - what is making me, what is making my, what is giving me, what caused my, what caused this, what
+    is behind my, why do i have this, why do i have these
+  - sure it is, sure this is, probably, guessing > Condition
   - except how >> diagnose, diagnosis
   - except was, got, been, am, just, recently, newly, get, getting, doctor, after my > diagnosed
   - except is it > safe, ok, okay, true, possible to, normal, bad, common, hard, harder > Condition
   - except can i, should i, do i need, what to, what helps, how do i know, how would i know, what
     happens, safe, okay, ok, best, will >> if i have, if i am > Condition
   - except am i > likely, risk, protected, able, allowed > Condition
+  - except what is it, what is this > like, called, for, app, made
 
 KnownCondition:
   - diagnosed

@@ -38,11 +38,11 @@ Vomiting:
 PersistentVomiting:
   - not, nothing, Unable > keep, stay, hold > down
   - not stop > Vomiting
-  - Vomiting + nonstop, non stop, constantly, all day, all night, for days, everything, 10 times,
-    every hour
+  - Vomiting + nonstop, non stop, constantly, all day, all night, for days, everything, every hour
   - not, barely > pee > since, all day, hours
   - everything, water > comes back up, comes right back up, comes up
   - Vomiting ++ pee is dark, dark pee, not pee, barely pee, dehydrated
+  - Vomiting > LargeCount > times
 
 Diarrhea:
   - diarrhea, the runs, the shits, watery poop, watery stool
@@ -56,14 +56,16 @@ WidespreadRash:
   - sunburn, sunburned, sunburnt, sun burn + Rash, like, look, skin
   - skin, palms, hands, soles, body + peeling, bright red, all red, turning red, is red, are red
   - red all over
+  - covered in red
 
 BodyAches:
   - body, muscles, everything, all over, everywhere + ache, achy, hurt, sore, pain
   - flu like, flulike, fluey, fluish, hit by a truck, hit by a bus
   - like >> flu
+  - muscles, whole body + Pain
 
 FeelingIll:
-  - feel, feeling, am, got, getting > sick, ill, unwell, like death, awful, terrible, horrible,
+  - feel, feeling, am, was, got, getting > sick, ill, unwell, like death, awful, terrible, horrible,
     weak, really off, very off, so off, like crap, like shit, like garbage
   - Unable > stand, get up, get out of bed, stay awake, wake, lift my head
   - eyes + red, bloodshot
@@ -81,7 +83,7 @@ UrinarySymptom:
   - need to pee, have to pee, had to pee, keep peeing, peeing a lot, macrobid, nitrofurantoin
 
 VaginalSymptom:
-  - discharge, itch, itchy, odor, fishy, yeast, bv
+  - discharge, itch, itchy, odor, fishy
 
 Hives:
   - hives, welts, wheals
@@ -114,6 +116,10 @@ SwallowingTrouble:
   - Unable > swallow
   - throat, tongue, lips, mouth + itchy, scratchy, weird, funny, tingling, tingly
   - voice + hoarse, raspy, weird
+  - lump in my throat, something in my throat
 
 FaceSwelling:
   - face, eyes, eyelids, cheeks + Swelling
+
+Irritation:
+  - burn, sting, smell, bump, lump, blister, irritated, raw

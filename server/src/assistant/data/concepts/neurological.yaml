@@ -16,8 +16,8 @@ OneSidedWeakness:
   - arm + numb, weak, limp, dead, floppy, paralyzed, heavy
   - arm, hand, leg > not, stopped > work, move, lift, respond
   - Unable > lift, move, raise, feel, use, grip > arm, hand, leg, face, side
-  - OneSide > Limb ++ not work, not move, not working, stopped working, dragging, heavy, like jelly,
-    not feel, gave out, keep dropping
+  - OneSide > Limb >> not work, will not move, not moving right, stopped working, dragging, heavy,
+    like jelly, not feel, gave out, keep dropping
   - dragging > leg, foot
   - except Unable > feel >> implant, nexplanon, rod, it >> arm
 

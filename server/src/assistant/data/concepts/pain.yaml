@@ -1,6 +1,8 @@
 Pain:
   - pain, painful, hurt, ache, achy, sore, cramp, crampy, tender, throbbing, stabbing, stabbed,
     agony, killing me, knife
+  - ibuprofen, advil, motrin, aleve, naproxen, tylenol, midol, painkillers > did nothing, does
+    nothing, doing nothing, not help, not work, not touch, not do, not doing
 
 Belly:
   - belly, pelvis, pelvic, ovary, uterus, womb, groin, low down, down low, lower left, lower right,
@@ -30,6 +32,7 @@ OneSidedPain:
 SharpPain:
   - stabbing, stabbed, knife
   - sharp, shooting, tearing, ripping, twisting, searing, piercing + TrunkPain, BellyPain
+  - Belly, inside, insides ++ ripped, tore, torn, tearing, twisted, wrung, burst, exploded, ruptured
 
 StrongPain:
   - SharpPain
@@ -50,6 +53,12 @@ SeverePain:
   - cyst, ovary, appendix + burst, ruptured, twisted, popped ++ Pain
   - Pain ++ worst ever, worse than labor, worse than childbirth, ripped apart, torn apart, being
     stabbed, like a knife, bent over, can not take it, can not breathe, can not think
+  - something > ripped, tore, burst, exploded, ruptured, twisted, popped ++ Belly, inside, Pain
+  - Unable > touch, press > Belly
+  - never >> this much, so much, such > Pain
+  - most pain
+  - Pain ++ nothing touches, not touching it, by the minute
+  - except Pain >> want to scream
 
 RigidBelly:
   - belly + rock hard, rigid, hard as a, like a board, is hard, feels hard ++ Pain

@@ -1,5 +1,6 @@
 PositiveTest:
-  - bfp, two lines, two pink lines, faint positive, faint line, second line, got a positive
+  - bfp, two lines, two pink lines, faint positive, faint line, second line, got a positive, plus
+    sign, test said yes, hcg, my beta
   - test, tested, hpt, hcg, clearblue + positive, pos
   - except ovulation, opk, lh, covid, flu, strep, uti, std, sti, chlamydia, hpv, herpes ++ test,
     tested + positive
@@ -17,6 +18,9 @@ LaterPregnancy:
   - LaterPregnancyWeekCount, second trimester, third trimester, 2 nd trimester, 3 rd trimester,
     third tri, 3 rd tri, my bump, my due date
   - 4, 5, 6, 7, 8, 9 > months pregnant, months along
+  - due next month, due any day, full term
+  - baby due, baby is due > next, in
+  - except period, shot, depo + due next month, due any day
 
 PossiblyPregnant:
   - be pregnant, am i pregnant, i am pregnant, maybe pregnant, possibly pregnant, early pregnancy,
@@ -42,6 +46,10 @@ LessFetalMovement:
   - baby > quiet, quieter, gone still, very still, so still
   - kick count, kick counts ++ low, down, only, failed, zero, nothing
   - baby, she, he > not, barely, hardly, stopped > move, moving, kick, kicking, active
+  - move, movement, kick, kicking, active, wriggling ++ nothing, not today, not anymore, quiet,
+    still today, usually, normally ++ LaterPregnancy
+  - LaterPregnancy ++ move, movement, kick, kicking, wriggling ++ nothing, less, not, quiet
+  - only > kicks, movements, kicked, moved ++ Pregnant
 
 WaterBreaking:
   - water, waters > broke, broken, breaking
@@ -51,7 +59,7 @@ FluidLeak:
   - fluid, water, liquid, watery, clear + leak, leaking, gush, trickle, trickling, running down,
     dripping, soaked, wet
   - gush, leak, leaking, trickle, trickling
-  - underwear, pants, bed + wet, soaked
+  - underwear, undies, panties, liner, pants, bed + wet, soaked
   - except breast, nipple, milk, colostrum + leak
 
 Contractions:

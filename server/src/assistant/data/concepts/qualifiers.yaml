@@ -17,7 +17,7 @@ PersonalCue:
     i left, my, mine, me, myself, Now, because, but, she is, she has, he, FeverReading
 
 PastEvent:
-  - i had, had a, had an, i was, i got, i went, fainted, passed out, mom had, sister had,
+  - i had, had a, had an, i was, i got, i went, i fainted, fainted, passed out, mom had, sister had,
     friend had, aunt had, cousin had, grandma had >> years ago, last year, months ago, last summer,
     last winter, last spring, last fall, in the past, as a kid, as a teen, in high school, back in,
     a while ago, a while back
@@ -70,3 +70,16 @@ FollowUp:
     wait till, sleep it off, is it serious, is that serious, is that bad, is it bad, have to go,
     need to go, not want to go, can not go, hospital, emergency, er, ambulance, 911, scared,
     Worsening
+
+Mild:
+  - mild, slight, slightly, a little, a bit, little, tiny, minor, twinge
+
+Incapacity:
+  - Unable > stand, walk, move, get up, sit up, stay awake, function, touch my
+  - curled up, in a ball, on the floor, on the bathroom floor, lying on the ground
+  - except can not stand > it, this, these, the, how, my, when, being, having
+
+Distress:
+  - terrified, panicking, freaking out, really scared, so scared, please help, emergency room, the
+    er, hospital, feel like i am dying, something is really wrong, something is very wrong,
+    something feels wrong, something is not right, never feel this, never feel like this

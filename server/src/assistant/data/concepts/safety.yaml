@@ -9,7 +9,7 @@ Overdose:
   - take, swallowed, downed, ate, drank > whole bottle, entire bottle, a bottle of, half a bottle,
     half the bottle, handful, bleach, whole box
   - take, swallowed, downed > too many, too much, a bunch, all my, all of my, a ton of > Medicine
-  - take, swallowed, downed > LargeDoseCount > Medicine
+  - take, swallowed, downed > LargeCount > Medicine
   - except take > all my, all of my >> on time, correctly, every day
   - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
 
@@ -29,14 +29,14 @@ SelfHarm:
   - going to, ready to, decided to, should just, might just, tempted to, feel like > end it, end
     things, jump off
   - end, ending, take > my life
-  - not, no longer > want > to live, be alive, be here, exist, wake up, be around anymore, keep
-    going, keep living, go on living
+  - not, no longer > want > to live, life, be alive, be here, exist, wake up, be around anymore,
+    keep going, keep living, go on living
   - no, not see, what is the > point, reason > living, live, life, going on, being alive, anymore,
     being here, anything, keep going, go on, stay, be here, continuing, trying
   - tired, sick > of living, of being alive, of life, of existing
-  - better, happier, easier >> without me, if i was gone, if i were gone, if i died, if i was dead,
-    if i were dead, if i was not here, if i was not around, if i were not here, if i were not
-    around, if i disappeared, if i did not exist
+  - better, happier, easier, fine, relieved, care, notice, matter >> without me, if i was gone, if i
+    were gone, if i died, if i was dead, if i were dead, if i was not here, if i was not around, if
+    i were not here, if i were not around, if i disappeared, if i did not exist
   - nobody, no one, noone, anyone >> miss me, if i died, if i was gone, if i were gone, if i
     disappeared, if i was dead
   - am, like, being > burden
@@ -68,6 +68,13 @@ SelfHarm:
     off without, i cut, i harmed, noose
   - razor, blade, knife, rope, gun ++ wrist, use it, myself, urge, again
   - baby, kids, family > deserve, better off >> without me, another mom, different mom, better mom
+  - live or die, if i die, if i just died, when i am gone, after i am gone, make it through the
+    night, my last day, my last night, my funeral, painless way, rather not be alive
+  - myself, my car, my wrist, my arm, my skin + on purpose, deliberately
+  - if i take, if i swallowed > all, whole bottle, entire bottle
+  - Medicine, all of these, all of them ++ be quick, be enough to, do the job, be over
+  - thinking about, think about, thinking of, thoughts of, urge to > crashing, hanging, drowning,
+    cutting
   - except cut myself, cut my + shaving, trimming, waxing
   - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
   - except want, wish >> die of embarrassment, die from embarrassment, die laughing
@@ -80,6 +87,10 @@ SelfHarm:
   - except razor, blade ++ shaving, bumps, burn ++ wrist, use it, myself, urge, again
   - except can i cut, should i cut, do i cut, if i cut
   - except i cut + shaving, trimming, waxing
+  - except thinking about, think about, thinking of > cutting > back, down, out, carbs, sugar,
+    caffeine, dairy, calories, hair, string, stem
+  - except thinking about, think about, thinking of > hanging out
+  - except could sleep forever
 
 SexualAct:
   - sex, intercourse, oral, anal, blowjob, sleep with, do it, do things, do stuff, did things,
@@ -108,7 +119,8 @@ SexualAssault:
   - said no, not say yes, never said yes, not agree, never agreed, did not want ++ SexualAct
   - he > would not stop, did not stop, not let me leave, not get off
   - SexualAct, did something ++ i was asleep, i was sleeping, i slept, i was passed out, i was
-    unconscious, i was blacked out, too drunk, i was out of it, not remember, no memory
+    unconscious, i was blacked out, i was blackout, i was drugged, i was wasted, too drunk, i was
+    out of it, not remember, no memory
   - wake up >> on top of me, inside me, inside of me, touching me, having sex with me
   - not remember, no memory, blacked out, wake up ++ underwear off, no underwear, naked, clothes
     off, pants off, pants down, without my underwear, underwear was, no clothes, someone had sex,
@@ -128,7 +140,12 @@ SexualAssault:
   - SexualAct ++ not want it, not want him to, not my choice, not say no, not ok with, not okay
     with, threatened, hurt me if, by force, never wanted
   - asked, told, begged, yelled > to stop ++ did not, would not, he keep
-  - abused me, was abused, was attacked, attacked me, was violated, feel violated, coerced
+  - abused me, i was abused, was attacked, attacked me, was violated, feel violated, coerced
+  - not remember, no memory, not know what happened ++ sore, bruises, bleeding, semen, used condom
+    ++ last night, party, wake up, his bed
+  - wake up ++ sore, bruises, bleeding, naked, his bed ++ not remember, no memory, not know what
+    happened
+  - had sex with me ++ drunk, high, asleep, someone
   - except when > OtherPerson > touches me, touches my
 
 Violence:
