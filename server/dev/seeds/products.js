@@ -21,7 +21,7 @@ const PRODUCTS = [
 		priceCents: 3200,
 		stock: 3,
 		description:
-			'A flexible silicone disc with a tab for easy removal. Holds 50 ml. Empty it at least every 12 hours.',
+			'A flexible silicone disc with a firm rim. Holds 50 ml. Empty it at least every 12 hours.',
 	},
 	{
 		category: 'disc',
