@@ -94,6 +94,28 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: common.yaml#/components/responses/Error
+  merge:
+    post:
+      operationId: mergeAccount
+      summary: Sign in with a code, and merge the anonymous account into the address's account.
+      description: >-
+        Consults, orders, payments and followed calendars move. The anonymous account is then
+        deleted with its own shares and its tracker records, which its one phone also holds.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeSubmission'
+      responses:
+        '200':
+          description: A new token and its account.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: common.yaml#/components/responses/Error
   signOut:
     post:
       operationId: signOut
@@ -130,7 +152,6 @@ paths:
                 $ref: '#/components/schemas/DeletionPreview'
         default:
           $ref: common.yaml#/components/responses/Error
-  merge: {}
 components:
   schemas:
     Credentials:
@@ -155,6 +176,7 @@ components:
       type: string
       description: Case and surrounding spaces are ignored.
       maxLength: 320
+      example: sam@sorrel.test
     EmailCodeRequest:
       type: object
       required: [email]

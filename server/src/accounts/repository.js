@@ -112,3 +112,19 @@ export async function lockUser(client, userId) {
 export async function deleteUser(database, userId) {
 	await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }
+
+/**
+ * Moves the rows that only the server holds.
+ *
+ * @param {import('pg').PoolClient} client
+ * @param {{ sourceUserId: string, targetUserId: string }} transfer
+ * @returns {Promise<void>}
+ */
+export async function transferServerRecords(client, { sourceUserId, targetUserId }) {
+	const values = [sourceUserId, targetUserId];
+	await client.query('UPDATE consults SET user_id = $2 WHERE user_id = $1', values);
+	await client.query('UPDATE orders SET user_id = $2 WHERE user_id = $1', values);
+	await client.query('UPDATE payments SET user_id = $2 WHERE user_id = $1', values);
+	await client.query('UPDATE shares SET viewer_id = $2 WHERE viewer_id = $1', values);
+	await client.query('UPDATE followed_shares SET viewer_id = $2 WHERE viewer_id = $1', values);
+}

@@ -5,6 +5,7 @@ import { countUnshippedOrders } from '../orders/accountData.js';
 import { deleteAccount, exportAccount } from './accountData.js';
 import { parseBearerToken } from './authentication.js';
 import { parseEmail, sendEmailCode } from './emailCodes.js';
+import { mergeAccount } from './mergeAccount.js';
 import { createAnonymousAccount, revokeToken, signInWithCode, upgradeAccount } from './service.js';
 
 const SECONDS_PER_HOUR = 3600;
@@ -45,6 +46,10 @@ export function createAccountsRouter(dependencies) {
 
 	router.post('/auth/upgrade', async (request, response) => {
 		response.json(await upgradeAccount(dependencies, request.user, parseSubmission(request.body)));
+	});
+
+	router.post('/auth/merge', async (request, response) => {
+		response.json(await mergeAccount(dependencies, request.user.id, parseSubmission(request.body)));
 	});
 
 	router.post('/auth/sign-out', async (request, response) => {

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../errors.js';
 import { hashToken } from '../hashing.js';
+import { disconnectToken } from '../realtime/socketServer.js';
 import { redeemEmailCode } from './emailCodes.js';
 import {
 	deleteAccessToken,
@@ -42,16 +43,25 @@ export function createAnonymousAccount(pool) {
 }
 
 /**
+ * @param {import('pg').PoolClient} client The transaction that redeemed a code for `email`.
+ * @param {string} email
+ * @returns {Promise<SignInResult>} Creates the account if the address has none.
+ */
+export async function createSession(client, email) {
+	const existingUser = await findUserByEmail(client, email);
+	const user = existingUser ?? (await insertUser(client, email));
+	return { token: await issueToken(client, user.id), user, isNewAccount: !existingUser };
+}
+
+/**
  * @param {Dependencies} dependencies
  * @param {CodeSubmission} submission
  * @returns {Promise<SignInResult>}
  */
 export function signInWithCode(dependencies, submission) {
-	return redeemEmailCode(dependencies, submission, async (client) => {
-		const existingUser = await findUserByEmail(client, submission.email);
-		const user = existingUser ?? (await insertUser(client, submission.email));
-		return { token: await issueToken(client, user.id), user, isNewAccount: !existingUser };
-	});
+	return redeemEmailCode(dependencies, submission, (client) =>
+		createSession(client, submission.email),
+	);
 }
 
 /**
@@ -67,6 +77,9 @@ export async function upgradeAccount(dependencies, user, submission) {
 
 	return redeemEmailCode(dependencies, submission, async (client) => {
 		const existingUser = await findUserByEmail(client, email);
+		if (existingUser && existingUser.role !== 'user') {
+			throw new ApiError('forbidden', 'request/body/email belongs to a staff account');
+		}
 		if (existingUser) {
 			throw new ApiError('email_taken', 'request/body/email belongs to another account', {
 				storageMode: existingUser.storageMode,
@@ -84,9 +97,11 @@ export async function upgradeAccount(dependencies, user, submission) {
  * @param {string} token
  * @returns {Promise<void>}
  */
-export async function revokeToken({ pool }, user, token) {
+export async function revokeToken({ pool, io }, user, token) {
 	if (user.isAnonymous) {
 		throw new ApiError('invalid_status', 'An anonymous account cannot sign out; use DELETE /me');
 	}
-	await deleteAccessToken(pool, hashToken(token));
+	const tokenHash = hashToken(token);
+	await deleteAccessToken(pool, tokenHash);
+	disconnectToken(io, tokenHash);
 }
