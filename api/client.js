@@ -33,12 +33,14 @@ export function createPublicClient(baseUrl) {
  * @param {object} options
  * @param {string} options.baseUrl
  * @param {() => Promise<string>} options.getToken
+ * @param {() => AbortSignal} options.getSignal For requests that have no signal of their own.
  * @param {(refusedToken: string) => Promise<void>} options.onUnauthorized
  * @returns {ApiClient} A client that sends the bearer token, and rejects with `RequestError`.
  */
-export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
+export function createApiClient({ baseUrl, getToken, getSignal, onUnauthorized }) {
 	const client = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 	client.interceptors.request.use(async (config) => {
+		config.signal ??= getSignal();
 		config.headers.Authorization = `Bearer ${await getToken()}`;
 		return config;
 	});

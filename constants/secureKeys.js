@@ -3,3 +3,6 @@ export const SECURE_KEYS = {
 	encryptionKey: 'encryptionKey',
 	accessToken: 'accessToken',
 };
+
+/** The one key that outlives both, until the server has confirmed what it lists. */
+export const PENDING_DELETIONS_KEY = 'pendingDeletionTokens';

@@ -4,7 +4,7 @@ import { createApi } from '@/api/createApi';
 
 import { createPersistence } from './persistence/createPersistence';
 import { createEncryptedStorage } from './persistence/encryptedStorage';
-import { updateProfile } from './profileSlice';
+import { expireSession, selectHasRetainedRecords, updateProfile } from './profileSlice';
 import { editTimeMiddleware } from './sync/editTimeMiddleware';
 
 /**
@@ -27,8 +27,10 @@ export async function createStore(services) {
 	const api = createApi({
 		baseUrl: services.apiUrl,
 		secureStore: services.secureStore,
-		onAccountCreated: (userId) => store.dispatch(updateProfile({ userId })),
-		onSessionExpired: () => store.dispatch(updateProfile({ isOnboarded: false })),
+		canCreateAccount: () => !selectHasRetainedRecords(store.getState()),
+		onAccountCreated: (userId) =>
+			store.dispatch(updateProfile({ userId, isSessionExpired: false })),
+		onSessionExpired: () => store.dispatch(expireSession()),
 	});
 	const dependencies = { services, api, persistence };
 	const store = configureStore({

@@ -15,6 +15,6 @@ export function completeSetup({ avgCycleLen, avgPeriodLen, trackedCategories, pe
 		for (const startDate of periodStartDates) {
 			dispatch(savePeriod(getPeriodRange({ startDate, periodLength: avgPeriodLen })));
 		}
-		dispatch(updateProfile({ isOnboarded: true }));
+		dispatch(updateProfile({ isOnboarded: true, isSessionExpired: false }));
 	};
 }

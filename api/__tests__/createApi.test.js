@@ -11,6 +11,7 @@ function setUpApi() {
 	http.onPost('/auth/anonymous').reply(201, { userId: 'user-1', token: 'token-1' });
 	const options = {
 		secureStore: createMemoryStore(),
+		canCreateAccount: jest.fn(() => true),
 		onAccountCreated: jest.fn(),
 		onSessionExpired: jest.fn(),
 	};
@@ -49,4 +50,31 @@ it('ends the session on a 401', async () => {
 	await expect(fetchCurrentUser(client)).rejects.toMatchObject({ status: 401 });
 
 	expect(onSessionExpired).toHaveBeenCalledTimes(1);
+});
+
+it('sets a timeout of 10 seconds', async () => {
+	const { http, client } = setUpApi();
+	http.onGet('/me').reply(200, {});
+
+	await fetchCurrentUser(client);
+
+	expect(http.history.map(({ timeout }) => timeout)).toEqual([10_000, 10_000]);
+});
+
+it('discards a response that arrives after requests were suspended', async () => {
+	const { http, client, suspendRequests } = setUpApi();
+	http.onGet('/me').reply(async () => {
+		await suspendRequests(async () => {});
+		return [200, {}];
+	});
+
+	await expect(fetchCurrentUser(client)).rejects.toMatchObject({ code: 'offline' });
+});
+
+it('creates no account while requests are suspended', async () => {
+	const { http, client, suspendRequests } = setUpApi();
+
+	await Promise.allSettled([suspendRequests(() => fetchCurrentUser(client))]);
+
+	expect(http.history).toHaveLength(0);
 });

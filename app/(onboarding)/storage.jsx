@@ -1,10 +1,11 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import StepScreen from '@/components/onboarding/StepScreen';
 import StorageModeList from '@/components/storage/StorageModeList';
 import Button from '@/components/ui/button';
+import Notice from '@/components/ui/notice';
 import { selectProfile, updateProfile } from '@/store/profileSlice';
 
 export default function StorageChoiceScreen() {
@@ -12,12 +13,14 @@ export default function StorageChoiceScreen() {
 	const router = useRouter();
 	const dispatch = useDispatch();
 	const profile = useSelector(selectProfile);
+	const { account } = useLocalSearchParams();
 
 	return (
 		<StepScreen
 			step="storage"
 			footer={<Button label={t('common.continue')} onPress={() => router.push('/disclaimer')} />}
 		>
+			{account === 'existing' && <Notice message={t('account.signIn.localAccount')} />}
 			<StorageModeList
 				value={profile.storageMode}
 				onChange={(storageMode) => dispatch(updateProfile({ storageMode }))}

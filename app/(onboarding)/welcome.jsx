@@ -1,14 +1,17 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
-import Screen from '@/components/layout/Screen';
+import DeletionNotice from '@/components/account/DeletionNotice';
+import ScrollBody from '@/components/layout/ScrollBody';
 import Logo from '@/components/onboarding/Logo';
-import Button from '@/components/ui/button';
+import WelcomeActions from '@/components/onboarding/WelcomeActions';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
+import Notice from '@/components/ui/notice';
 import Text from '@/components/ui/text';
-import { useConfirm } from '@/context/ConfirmContext';
+import { selectHasRetainedRecords, selectProfile } from '@/store/profileSlice';
 
 const HIGHLIGHTS = [
 	{ name: 'predictions', icon: 'calendar', tone: 'period' },
@@ -18,47 +21,36 @@ const HIGHLIGHTS = [
 
 export default function WelcomeScreen() {
 	const { t } = useTranslation();
-	const router = useRouter();
-	const confirm = useConfirm();
-
-	async function continueAnonymously() {
-		const isConfirmed = await confirm({
-			title: t('onboarding.noRecovery.title'),
-			message: t('onboarding.noRecovery.message'),
-			confirmLabel: t('onboarding.noRecovery.confirm'),
-		});
-		if (isConfirmed) router.push('/storage');
-	}
+	const { isSessionExpired } = useSelector(selectProfile);
+	const hasRetainedRecords = useSelector(selectHasRetainedRecords);
 
 	return (
-		<Screen
-			hasBackButton={false}
-			footer={
-				<>
-					<Button label={t('onboarding.welcome.anonymous')} onPress={continueAnonymously} />
-					<Button
-						variant="secondary"
-						label={t('onboarding.welcome.email')}
-						onPress={() => router.push('/sign-in')}
+		<SafeAreaView style={{ flex: 1 }}>
+			<ScrollBody>
+				<DeletionNotice />
+				{isSessionExpired && (
+					<Notice
+						tone="warning"
+						title={t('account.expired.title')}
+						message={t(
+							hasRetainedRecords ? 'account.expired.retainedMessage' : 'account.expired.message',
+						)}
 					/>
-					<Button
-						variant="ghost"
-						label={t('onboarding.welcome.invite')}
-						onPress={() => router.push('/invite')}
-					/>
-				</>
-			}
-		>
-			<View className="grow items-center justify-center gap-2">
-				<Logo />
-				<Text variant="largeTitle">{t('common.appName')}</Text>
-				<Text className="text-center text-muted">{t('onboarding.welcome.tagline')}</Text>
+				)}
+				<View className="grow items-center justify-center gap-2">
+					<Logo />
+					<Text variant="largeTitle">{t('common.appName')}</Text>
+					<Text className="text-center text-muted">{t('onboarding.welcome.tagline')}</Text>
+				</View>
+				<ListGroup>
+					{HIGHLIGHTS.map(({ name, icon, tone }) => (
+						<ListRow key={name} icon={icon} tone={tone} title={t(`onboarding.welcome.${name}`)} />
+					))}
+				</ListGroup>
+			</ScrollBody>
+			<View className="gap-2 px-4 py-2">
+				<WelcomeActions />
 			</View>
-			<ListGroup>
-				{HIGHLIGHTS.map(({ name, icon, tone }) => (
-					<ListRow key={name} icon={icon} tone={tone} title={t(`onboarding.welcome.${name}`)} />
-				))}
-			</ListGroup>
-		</Screen>
+		</SafeAreaView>
 	);
 }
