@@ -1,2 +1,27 @@
-// SKELETON: the owning feature replaces this file.
-export const screenPrivacy = {};
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const MAX_BLUR_INTENSITY = 1;
+
+/**
+ * @typedef {object} ScreenPrivacyService
+ * @property {(isHidden: boolean) => Promise<void>} setPreviewHidden Hides the app's content in the
+ *   app switcher. On Android this also blocks screenshots.
+ */
+
+function setIosPreviewHidden(isHidden) {
+	return isHidden
+		? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+		: ScreenCapture.disableAppSwitcherProtectionAsync();
+}
+
+function setAndroidPreviewHidden(isHidden) {
+	return isHidden
+		? ScreenCapture.preventScreenCaptureAsync()
+		: ScreenCapture.allowScreenCaptureAsync();
+}
+
+/** @type {ScreenPrivacyService} */
+export const screenPrivacy = {
+	setPreviewHidden: Platform.OS === 'ios' ? setIosPreviewHidden : setAndroidPreviewHidden,
+};

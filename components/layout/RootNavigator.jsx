@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
+import AppLockGate from '@/components/lock/AppLockGate';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { selectProfile } from '@/store/profileSlice';
 
@@ -14,25 +15,27 @@ export default function RootNavigator() {
 	const isStaff = role !== 'user';
 
 	return (
-		<AppFrame appearance={appearance}>
-			<Stack screenOptions={{ headerShown: false }}>
-				<Stack.Protected guard={isStaff}>
-					<Stack.Screen name="(staff)" />
-				</Stack.Protected>
-				<Stack.Protected guard={!isStaff && isOnboarded}>
-					<Stack.Screen name="(tabs)" />
-					<Stack.Screen name="(screens)" />
-					<Stack.Screen name="(sheets)" options={{ presentation: 'modal' }} />
-				</Stack.Protected>
-				<Stack.Protected guard={!isStaff && !isOnboarded && !isViewer}>
-					<Stack.Screen name="(onboarding)" />
-				</Stack.Protected>
-				<Stack.Protected guard={!isStaff}>
-					<Stack.Screen name="(viewer)" />
-					<Stack.Screen name="(import)" />
-				</Stack.Protected>
-			</Stack>
-			<BackgroundTasks />
-		</AppFrame>
+		<AppLockGate appearance={appearance}>
+			<AppFrame appearance={appearance}>
+				<Stack screenOptions={{ headerShown: false }}>
+					<Stack.Protected guard={isStaff}>
+						<Stack.Screen name="(staff)" />
+					</Stack.Protected>
+					<Stack.Protected guard={!isStaff && isOnboarded}>
+						<Stack.Screen name="(tabs)" />
+						<Stack.Screen name="(screens)" />
+						<Stack.Screen name="(sheets)" options={{ presentation: 'modal' }} />
+					</Stack.Protected>
+					<Stack.Protected guard={!isStaff && !isOnboarded && !isViewer}>
+						<Stack.Screen name="(onboarding)" />
+					</Stack.Protected>
+					<Stack.Protected guard={!isStaff}>
+						<Stack.Screen name="(viewer)" />
+						<Stack.Screen name="(import)" />
+					</Stack.Protected>
+				</Stack>
+				<BackgroundTasks />
+			</AppFrame>
+		</AppLockGate>
 	);
 }

@@ -1,4 +1,8 @@
-// SKELETON: the owning feature replaces this file.
+/** @returns {import('@/device/biometrics').BiometricsService} A browser dialog decides the result. */
 export function createFakeBiometrics() {
-	return {};
+	return {
+		checkAvailability: async () => true,
+		authenticateUser: async ({ promptMessage }) =>
+			window.confirm(`${promptMessage}: accept the fake fingerprint?`),
+	};
 }

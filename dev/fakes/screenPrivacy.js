@@ -1,4 +1,4 @@
-// SKELETON: the owning feature replaces this file.
+/** @returns {import('@/device/screenPrivacy').ScreenPrivacyService} A browser has no app switcher. */
 export function createFakeScreenPrivacy() {
-	return {};
+	return { setPreviewHidden: async () => {} };
 }

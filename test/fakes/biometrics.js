@@ -1,4 +1,12 @@
-// SKELETON: the owning feature replaces this file.
+/**
+ * @returns {import('@/device/biometrics').BiometricsService & { isRecognized: boolean }} Set
+ *   `isRecognized` to choose the result of the prompt.
+ */
 export function createFakeBiometrics() {
-	return {};
+	const biometrics = {
+		isRecognized: true,
+		checkAvailability: async () => true,
+		authenticateUser: async () => biometrics.isRecognized,
+	};
+	return biometrics;
 }

@@ -1,4 +1,10 @@
-// SKELETON: the owning feature replaces this file.
+/** @returns {import('@/device/screenPrivacy').ScreenPrivacyService & { isPreviewHidden: boolean }} */
 export function createFakeScreenPrivacy() {
-	return {};
+	const screenPrivacy = {
+		isPreviewHidden: false,
+		async setPreviewHidden(isHidden) {
+			screenPrivacy.isPreviewHidden = isHidden;
+		},
+	};
+	return screenPrivacy;
 }
