@@ -20,7 +20,8 @@ async function logPeriodDay(page, note) {
 	await clickButtons(page, 'Save');
 }
 
-async function expectNote(page, note) {
+async function expectPeriodDay(page, note) {
+	await expect(page.getByLabel('Cycle day 1')).toBeVisible();
 	await clickButtons(page, 'Log today');
 	await expect(page.getByLabel('Notes')).toHaveValue(note);
 }
@@ -57,7 +58,7 @@ test('an upgraded account shows its logs on a second device', async ({ page, sec
 
 	await signInWithEmail(secondPage, email);
 
-	await expectNote(secondPage, 'From the first phone');
+	await expectPeriodDay(secondPage, 'From the first phone');
 });
 
 test("combining accounts uploads the anonymous phone's logs", async ({ page, secondPage }) => {
@@ -70,7 +71,7 @@ test("combining accounts uploads the anonymous phone's logs", async ({ page, sec
 	await Promise.all([waitForUpload(secondPage), clickButtons(secondPage, 'Combine accounts')]);
 
 	await page.goto('/');
-	await expectNote(page, 'From the second phone');
+	await expectPeriodDay(page, 'From the second phone');
 });
 
 test('signing in after a sign-out restores Remote logs', async ({ page }) => {
@@ -83,7 +84,7 @@ test('signing in after a sign-out restores Remote logs', async ({ page }) => {
 	]);
 	await signInWithEmail(page, email);
 
-	await expectNote(page, 'Before the sign-out');
+	await expectPeriodDay(page, 'Before the sign-out');
 });
 
 test('deleting all data returns to Welcome with an empty calendar', async ({ page }) => {
