@@ -1,7 +1,7 @@
 // West of UTC, so that a UTC date mistaken for a local one fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
-const ES_MODULE_PACKAGES = ['d3-array', 'internmap', 'uuid'];
+const ES_MODULE_PACKAGES = ['@noble', 'd3-array', 'internmap', 'uuid'];
 const PHONE_PACKAGES = [
 	'@expo',
 	'@kingstinct',
