@@ -42,7 +42,11 @@ function listWarningSigns({ latest }) {
 		.map(({ text }) => text);
 }
 
-function declineDiagnosis([article]) {
+function declineDiagnosis(text, { latest }) {
+	// The condition that the user asks about comes before the symptoms that they list.
+	const article = [latest.get('NamedCondition') ?? '', text]
+		.flatMap(findArticles)
+		.find(({ source }) => source);
 	const information = article && `In general: ${article.text}`;
 	return {
 		text: joinParagraphs([DIAGNOSIS_REFUSAL, information, DOCTOR_REFERRAL]),
@@ -97,7 +101,7 @@ export async function answerMessage(dependencies, message) {
 	}
 	const content =
 		triage.level === 'diagnosis_request'
-			? declineDiagnosis(findArticles(message.text).filter((article) => article.source))
+			? declineDiagnosis(message.text, concepts)
 			: await answerRoutineMessage(dependencies, message);
 	return { ...answer, ...content, warningSigns: listWarningSigns(concepts) };
 }

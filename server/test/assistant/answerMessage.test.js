@@ -30,6 +30,12 @@ describe('a built-in answer', () => {
 		expect(answer.text).toMatch(/can't diagnose.*polycystic ovary.*Ask a real doctor/s);
 	});
 
+	it('explains the condition that a diagnosis request names', async () => {
+		const answer = await getBuiltInAnswer('do i have endo? heavy bleeding every month');
+
+		expect(answer.source.name).toBe('MedlinePlus, Endometriosis');
+	});
+
 	it('lists the warning signs of a symptom that is not flagged', async () => {
 		const answer = await getBuiltInAnswer('I have a headache');
 

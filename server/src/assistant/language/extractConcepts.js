@@ -3,10 +3,10 @@ import { createMentionFinder, listTokenIndexes } from './mentions.js';
 import { tokenize } from './tokenize.js';
 
 /**
- * @typedef {object} Concepts Names from data/concepts/. Negated mentions are in none of the sets.
+ * @typedef {object} Concepts Names from data/concepts/. Negated mentions are left out.
  * @property {Set<string>} mentioned In any of the messages.
  * @property {Set<string>} reported Outside general questions and accounts of the distant past.
- * @property {Set<string>} latest In the last message.
+ * @property {Map<string, string>} latest In the last message, each with the words that express it.
  */
 
 /** A general question lasts until its sentence ends or the writer turns to their own state. */
@@ -39,12 +39,17 @@ export function extractConcepts(text, previousTexts = []) {
 	const isReported = ({ start, end }) =>
 		!unreportedIndexes.has(start) || !unreportedIndexes.has(end - 1);
 
-	const concepts = { mentioned: new Set(), reported: new Set(), latest: new Set() };
+	const concepts = { mentioned: new Set(), reported: new Set(), latest: new Map() };
 	for (const name of CONCEPT_DEFINITIONS.keys()) {
 		const mentions = findMentions(name).filter((mention) => mention.negatorIndex === null);
 		if (mentions.length > 0) concepts.mentioned.add(name);
 		if (mentions.some(isReported)) concepts.reported.add(name);
-		if (mentions.some((mention) => mention.end > previousTokens.length)) concepts.latest.add(name);
+
+		const latestWords = mentions
+			.filter((mention) => mention.end > previousTokens.length)
+			.flatMap(listTokenIndexes)
+			.map((index) => tokens[index].word);
+		if (latestWords.length > 0) concepts.latest.set(name, latestWords.join(' '));
 	}
 	return concepts;
 }

@@ -104,3 +104,8 @@ KnownCondition:
 AdviceRequest:
   - how, why, when, tips, advice, help, treat, treatment, remedies, manage, relief, get rid, can i,
     should i, what can, what is, best, safe, normal, affect, cause, go away
+
+# The words that choose the article for a declined diagnosis.
+NamedCondition:
+  - HormonalCondition, PelvicCondition, SexuallyTransmittedInfection, UrinaryCondition,
+    VaginalInfection, MoodCondition, anemia, anemic, miscarriage, am i pregnant
