@@ -42,11 +42,13 @@ export default function WelcomeScreen() {
 					<Text variant="largeTitle">{t('common.appName')}</Text>
 					<Text className="text-center text-muted">{t('onboarding.welcome.tagline')}</Text>
 				</View>
-				<ListGroup>
-					{HIGHLIGHTS.map(({ name, icon, tone }) => (
-						<ListRow key={name} icon={icon} tone={tone} title={t(`onboarding.welcome.${name}`)} />
-					))}
-				</ListGroup>
+				{!isSessionExpired && (
+					<ListGroup>
+						{HIGHLIGHTS.map(({ name, icon, tone }) => (
+							<ListRow key={name} icon={icon} tone={tone} title={t(`onboarding.welcome.${name}`)} />
+						))}
+					</ListGroup>
+				)}
 			</ScrollBody>
 			<View className="gap-2 px-4 py-2">
 				<WelcomeActions />

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -11,6 +12,7 @@ import { authenticateWithCode, linkEmail, startSession } from '@/store/sessionAc
 export default function AddEmailScreen() {
 	const { t } = useTranslation(undefined, { keyPrefix: 'account' });
 	const dispatch = useDispatch();
+	const queryClient = useQueryClient();
 	const confirm = useConfirm();
 	const goBack = useGoBack();
 
@@ -24,6 +26,7 @@ export default function AddEmailScreen() {
 		if (!isConfirmed) return;
 		const signInResult = await dispatch(authenticateWithCode(submission));
 		await dispatch(startSession(signInResult));
+		queryClient.invalidateQueries();
 		showToast(t('merge.done'));
 		goBack();
 	}

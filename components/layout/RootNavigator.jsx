@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import AppLockGate from '@/components/lock/AppLockGate';
+import { useClearExpiredSessionCache } from '@/hooks/account/useClearExpiredSessionCache';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { selectProfile } from '@/store/profileSlice';
 
@@ -13,6 +14,7 @@ export default function RootNavigator() {
 	const { appearance } = useSelector(selectPreferences);
 	const { isOnboarded, isViewer, role } = useSelector(selectProfile);
 	const isStaff = role !== 'user';
+	useClearExpiredSessionCache();
 
 	return (
 		<AppLockGate appearance={appearance}>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import OverlayLayer from '@/components/ui/overlay-layer';
@@ -24,7 +24,7 @@ export default function AppLockGate({ appearance, children }) {
 	const { screenPrivacy } = useServices();
 	const isEnabled = useSelector(selectIsAppLockEnabled);
 	const [isLocked, setIsLocked] = useState(isEnabled);
-	const [appState, setAppState] = useState(AppState.currentState);
+	const [appState, setAppState] = useState('active');
 	// Erasing the phone from the lock screen turns the lock off.
 	if (isLocked && !isEnabled) setIsLocked(false);
 

@@ -12,8 +12,7 @@ export function useErasePhone(options) {
 	const dispatch = useDispatch();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: (scope) => dispatch(erasePhone(scope)),
-		onSettled: () => queryClient.clear(),
+		mutationFn: (scope) => dispatch(erasePhone(scope)).finally(() => queryClient.clear()),
 		...options,
 	});
 }
