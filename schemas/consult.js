@@ -11,11 +11,15 @@ import { calculateAge } from '@/lib/consult/birthDate';
 import { isDateString, toDateString } from '@/lib/dates';
 import { i18n } from '@/locales/i18n';
 
-import { createIntegerSchema, createRequiredTextSchema, createTextSchema } from './fields';
+import {
+	createIntegerSchema,
+	createRequiredTextSchema,
+	createTextSchema,
+	US_PHONE_PATTERN,
+} from './fields';
 import { stateSchema } from './state';
 
 const MIN_BIRTH_DATE = '1900-01-01';
-const US_PHONE_PATTERN = /^(\+?1[ .-]?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
 
 const t = i18n.getFixedT(null, null, 'consult.validation');
 

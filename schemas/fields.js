@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { parseDecimal } from '@/lib/numbers';
 import { i18n } from '@/locales/i18n';
 
+export const US_PHONE_PATTERN = /^(\+?1[ .-]?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
+
 /**
  * @param {{ min: number, max: number }} range
  * @returns {z.ZodNumber} An integer within `range`.

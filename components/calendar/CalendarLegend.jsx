@@ -8,10 +8,11 @@ import { SHAPE_CLASSES } from './DayMark';
 const SWATCH_CLASSES = {
 	...SHAPE_CLASSES,
 	pms: 'h-1 bg-pms',
+	mood: 'h-1.5 w-1.5 bg-muted',
 	logged: 'h-1.5 w-1.5 bg-muted',
 };
 
-/** @param {{ states: import('@/lib/cycle/dayStates').DayState[] }} props */
+/** @param {{ states: import('./DayMark').MarkState[] }} props */
 export default function CalendarLegend({ states }) {
 	const { t } = useTranslation();
 	const items = states.map((state) => ({

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Text from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/mergeClassNames';
 
-/** @typedef {import('@/lib/cycle/dayStates').DayState | 'today' | 'selected'} MarkState */
+/** @typedef {import('@/lib/cycle/dayStates').DayState | 'today' | 'selected' | 'mood'} MarkState */
 
 /** Each state has its own shape, so that color is never the only cue. Later entries win. */
 export const SHAPE_CLASSES = {
@@ -51,7 +51,9 @@ export default function DayMark({ states, day, isMuted }) {
 			</View>
 			<View className="h-2 flex-row items-center gap-0.5">
 				{states.includes('pms') && <View className="h-1 w-5 rounded-full bg-pms" />}
-				{states.includes('logged') && <View className="h-1.5 w-1.5 rounded-full bg-muted" />}
+				{(states.includes('logged') || states.includes('mood')) && (
+					<View className="h-1.5 w-1.5 rounded-full bg-muted" />
+				)}
 			</View>
 		</View>
 	);

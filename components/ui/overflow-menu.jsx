@@ -20,6 +20,7 @@ export default function OverflowMenu({ label, items }) {
 	return (
 		<DropdownMenu.Root>
 			<DropdownMenu.Trigger
+				role="button"
 				aria-label={label}
 				className="h-11 w-11 items-center justify-center active:opacity-60"
 			>
