@@ -4,10 +4,10 @@ import { MAX_SHARE_LABEL_LENGTH, SHARE_PARTS } from '@/constants/sharing';
 import { parseInviteCode } from '@/lib/sharing/inviteCodes';
 import { i18n } from '@/locales/i18n';
 
-import { createTextSchema } from './fields';
+import { createRequiredTextSchema } from './fields';
 
-const labelSchema = createTextSchema(MAX_SHARE_LABEL_LENGTH).min(
-	1,
+const labelSchema = createRequiredTextSchema(
+	MAX_SHARE_LABEL_LENGTH,
 	i18n.t('sharing.validation.label'),
 );
 

@@ -42,7 +42,7 @@ export default function SharePartsField() {
 					tone="warning"
 					icon="eye"
 					title={t('sharing.editor.inferenceTitle')}
-					message={chosenParts.map((part) => t(`sharing.parts.${part}.inference`)).join(' ')}
+					message={chosenParts.map((part) => t(`sharing.parts.${part}.inference`)).join('\n\n')}
 				/>
 			)}
 		</>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import DeleteAllButton from '@/components/account/DeleteAllButton';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
 import { updateProfile } from '@/store/profileSlice';
@@ -20,6 +21,7 @@ export default function ViewerOptions() {
 					onPress={() => dispatch(updateProfile({ isViewer: false }))}
 				/>
 			</ListGroup>
+			<DeleteAllButton />
 		</>
 	);
 }

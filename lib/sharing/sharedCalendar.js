@@ -56,14 +56,14 @@ export function pickParts(calendar, parts) {
 
 /**
  * @param {SharedCalendar} calendar
- * @returns {Partial<Record<import('../cycle/dayStates').DayState, string[]>>} The dates of each
- *   state that the parts of `calendar` can show.
+ * @returns {Partial<Record<import('../cycle/dayStates').DayState | 'mood', string[]>>} The dates
+ *   of each state that the parts of `calendar` can show.
  */
 export function getDatesByState({ period, fertile, pms, moods }) {
 	return {
 		...(period && { period: period.dates, predicted: period.predictedDates }),
 		...(fertile && { fertile: fertile.dates, ovulation: fertile.ovulationDates }),
 		...(pms && { pms: pms.dates }),
-		...(moods && { logged: moods.map(({ date }) => date) }),
+		...(moods && { mood: moods.map(({ date }) => date) }),
 	};
 }

@@ -97,3 +97,15 @@ it('lets a viewer start tracking their own cycle', async () => {
 
 	expect(screen.getByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
 });
+
+it('returns to Welcome after a viewer deletes their data', async () => {
+	const { http } = await openInviteLink();
+	http.onDelete('/me').reply(204);
+	await acceptInvite();
+	await pressButton('Back');
+
+	await pressButton('Delete all data');
+	await pressButton('Delete everything');
+
+	expect(await screen.findByRole('button', { name: 'Continue anonymously' })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import ItemList from '@/components/layout/ItemList';
 import TabScreen from '@/components/layout/TabScreen';
@@ -9,7 +10,7 @@ import QueryView from '@/components/network/QueryView';
 import AdminPharmacyCard from '@/components/pharmacies/AdminPharmacyCard';
 import EmptyState from '@/components/ui/empty-state';
 import FloatingAddButton from '@/components/ui/floating-add-button';
-import Input from '@/components/ui/input';
+import SearchInput from '@/components/ui/search-input';
 import Text from '@/components/ui/text';
 import { useAdminPharmacySearch } from '@/hooks/pharmacies/usePharmacies';
 
@@ -25,15 +26,13 @@ export default function AdminPharmaciesScreen() {
 
 	return (
 		<TabScreen title={t('pharmacies.title')} isScrollable={false}>
-			<Input
-				aria-label={t('pharmacies.search')}
-				placeholder={t('pharmacies.search')}
-				inputMode="search"
-				autoCorrect={false}
-				value={searchText}
-				onChangeText={setSearchText}
-				className="mx-4 my-2"
-			/>
+			<View className="px-4 py-2">
+				<SearchInput
+					label={t('pharmacies.search')}
+					value={searchText}
+					onChangeText={setSearchText}
+				/>
+			</View>
 			<QueryView query={query} hasGutter>
 				{(pharmacies) => (
 					<ItemList
