@@ -6,6 +6,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {boolean} hasRequestedPermission
  * @property {boolean} hasOpenedAlarmSettings
  * @property {number} missedDosesDismissedAt Home hides doses missed before this time, in epoch ms.
+ * @property {string | null} declinedTimeZone Home does not offer to move doses to this zone.
  */
 
 const reminderSettingsSlice = createSlice({
@@ -15,6 +16,7 @@ const reminderSettingsSlice = createSlice({
 		hasRequestedPermission: false,
 		hasOpenedAlarmSettings: false,
 		missedDosesDismissedAt: 0,
+		declinedTimeZone: null,
 	},
 	reducers: {
 		updateReminderSettings: (state, { payload }) => ({ ...state, ...payload }),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
@@ -9,21 +9,25 @@ import { previewTimeZoneSwitch } from '@/lib/birthControl/timeZoneSwitch';
 import { formatClockTime, formatTimeZone, formatZonedTime } from '@/lib/formatZonedTimes';
 import { getDurationLabel } from '@/locales/getDurationLabel';
 import { updateMethod } from '@/store/birthControlActions';
+import { selectReminderSettings, updateReminderSettings } from '@/store/reminderSettingsSlice';
 
 import { getMethodName } from './methodText';
 
 /**
  * Offers to move a method to the phone's time zone, and says what that does to the next dose.
  *
- * @param {{ summary: import('@/lib/birthControl/summarizeMethod').MethodSummary }} props
+ * @param {object} props
+ * @param {import('@/lib/birthControl/summarizeMethod').MethodSummary} props.summary
+ * @param {boolean} [props.isDismissible] Whether the user can decline the offer for this zone.
  */
-export default function TimeZoneNotice({ summary }) {
+export default function TimeZoneNotice({ summary, isDismissible = false }) {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const now = useNow();
 	const timeZone = useTimeZone();
 	const preview = previewTimeZoneSwitch(summary, { timeZone, now });
-	if (!preview) return null;
+	const { declinedTimeZone } = useSelector(selectReminderSettings);
+	if (!preview || (isDismissible && timeZone === declinedTimeZone)) return null;
 
 	const { method, nextDose } = summary;
 	const { delayMs, exceedsWindow, isAvailable } = preview;
@@ -53,6 +57,13 @@ export default function TimeZoneNotice({ summary }) {
 					variant="surface"
 					label={t('birthControl.zone.action')}
 					onPress={() => dispatch(updateMethod(method.id, { timeZone }))}
+				/>
+			)}
+			{isDismissible && (
+				<Button
+					variant="surface"
+					label={t('birthControl.zone.decline')}
+					onPress={() => dispatch(updateReminderSettings({ declinedTimeZone: timeZone }))}
 				/>
 			)}
 		</Notice>

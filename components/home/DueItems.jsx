@@ -1,4 +1,6 @@
+import { useRouter } from 'expo-router';
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import DueDoseCard from '@/components/birthControl/DueDoseCard';
@@ -6,6 +8,7 @@ import TimeZoneNotice from '@/components/birthControl/TimeZoneNotice';
 import DueReminderList from '@/components/reminders/DueReminderList';
 import PermissionNotice from '@/components/reminders/PermissionNotice';
 import RunningTimerCard from '@/components/timer/RunningTimerCard';
+import Button from '@/components/ui/button';
 import { useMethodSummaries } from '@/hooks/reminders/useMethodSummaries';
 import { useToday } from '@/hooks/useToday';
 import { selectNotificationPermission } from '@/store/notificationStatusSlice';
@@ -14,6 +17,8 @@ import { selectRunningTimer } from '@/store/timersSlice';
 
 /** The running timer, today's doses and, without notification permission, the due reminders. */
 export default function DueItems() {
+	const { t } = useTranslation();
+	const router = useRouter();
 	const today = useToday();
 	const timer = useSelector(selectRunningTimer);
 	const summaries = useMethodSummaries();
@@ -26,10 +31,18 @@ export default function DueItems() {
 			{summaries.map((summary) => (
 				<Fragment key={summary.method.id}>
 					<DueDoseCard summary={summary} />
-					{summary.method.type === 'pill' && <TimeZoneNotice summary={summary} />}
+					{summary.method.type === 'pill' && <TimeZoneNotice summary={summary} isDismissible />}
 				</Fragment>
 			))}
-			{isPermissionNeeded && <PermissionNotice />}
+			{isPermissionNeeded && (
+				<PermissionNotice>
+					<Button
+						variant="surface"
+						label={t('reminders.choose')}
+						onPress={() => router.push('/reminders')}
+					/>
+				</PermissionNotice>
+			)}
 			{['denied', 'undetermined'].includes(permission) && <DueReminderList />}
 		</>
 	);

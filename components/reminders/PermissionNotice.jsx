@@ -13,52 +13,46 @@ import { requestNotificationPermission } from '@/store/reminderActions';
 /**
  * Says why notifications will not arrive, and offers the fix. It renders nothing if they will.
  *
- * @param {{ deniedMessage?: string }} props
+ * @param {{ deniedMessage?: string, children?: import('react').ReactNode }} props `children` are
+ *   further buttons.
  */
-export default function PermissionNotice({ deniedMessage }) {
+export default function PermissionNotice({ deniedMessage, children }) {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	const { notifications } = useServices();
 	const permission = useSelector(selectNotificationPermission);
 	const hasSchedulingFailed = useSelector(selectHasSchedulingFailed);
 
-	if (permission === 'denied') {
+	if (permission !== 'denied' && permission !== 'undetermined') {
+		if (!hasSchedulingFailed) return null;
 		return (
 			<Notice
-				tone="warning"
-				icon="notifications-off"
-				title={t('reminders.permission.denied.title')}
-				message={deniedMessage ?? t('reminders.permission.denied.message')}
-			>
-				<Button
-					variant="surface"
-					label={t('reminders.permission.denied.action')}
-					onPress={() => notifications.openSettings()}
-				/>
-			</Notice>
+				tone="danger"
+				title={t('reminders.failure.title')}
+				message={t('reminders.failure.message')}
+			/>
 		);
 	}
-	if (permission === 'undetermined') {
-		return (
-			<Notice
-				icon="notifications"
-				title={t('reminders.permission.undetermined.title')}
-				message={t('reminders.permission.undetermined.message')}
-			>
-				<Button
-					variant="surface"
-					label={t('reminders.permission.undetermined.action')}
-					onPress={() => dispatch(requestNotificationPermission())}
-				/>
-			</Notice>
-		);
-	}
-	if (!hasSchedulingFailed) return null;
+
+	const isDenied = permission === 'denied';
+	const { title, message, action } = t(`reminders.permission.${permission}`, {
+		returnObjects: true,
+	});
 	return (
 		<Notice
-			tone="danger"
-			title={t('reminders.failure.title')}
-			message={t('reminders.failure.message')}
-		/>
+			tone={isDenied ? 'warning' : 'primary'}
+			icon={isDenied ? 'notifications-off' : 'notifications'}
+			title={title}
+			message={isDenied ? (deniedMessage ?? message) : message}
+		>
+			<Button
+				variant="surface"
+				label={action}
+				onPress={() =>
+					isDenied ? notifications.openSettings() : dispatch(requestNotificationPermission())
+				}
+			/>
+			{children}
+		</Notice>
 	);
 }

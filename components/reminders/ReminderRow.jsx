@@ -35,21 +35,23 @@ export default function ReminderRow({ reminder }) {
 				disabled={!isAvailable}
 				onChange={(enabled) => saveChanges({ enabled })}
 			/>
-			{isOn && reminder.leadDays !== null && (
-				<StepperRow
-					title={t('reminders.leadDays')}
-					value={reminder.leadDays}
-					range={LEAD_DAYS_RANGE}
-					onChange={(leadDays) => saveChanges({ leadDays })}
-				/>
-			)}
 			{isOn && (
-				<TimeRow
-					title={t('reminders.time')}
-					label={t('reminders.timeLabel', { name })}
-					time={reminder.time}
-					onChange={(time) => saveChanges({ time })}
-				/>
+				<View className="pl-12">
+					{reminder.leadDays !== null && (
+						<StepperRow
+							title={t('reminders.leadDays')}
+							value={reminder.leadDays}
+							range={LEAD_DAYS_RANGE}
+							onChange={(leadDays) => saveChanges({ leadDays })}
+						/>
+					)}
+					<TimeRow
+						title={t('reminders.time')}
+						label={t('reminders.timeLabel', { name })}
+						time={reminder.time}
+						onChange={(time) => saveChanges({ time })}
+					/>
+				</View>
 			)}
 		</View>
 	);

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { CoverContext } from '@/context/CoverContext';
 import { useServices } from '@/context/ServicesProvider';
 import { toDateString } from '@/lib/dates';
 import { takeDose } from '@/store/doseActions';
@@ -25,13 +26,27 @@ export function useNotificationResponses() {
 	const { notifications } = useServices();
 	const { isOnboarded } = useSelector(selectProfile);
 
-	const handleResponse = useEffectEvent(({ action, data }) => {
-		if (action === 'taken') dispatch(takeDose(data.dose));
-		if (isOnboarded) router.navigate(getScreenPath(data.screen));
+	const isCovered = useContext(CoverContext);
+	const pendingScreenRef = useRef(null);
+
+	// Navigation waits for the app lock, since iOS could present a new sheet above its cover.
+	const openPendingScreen = useEffectEvent(() => {
+		if (isCovered || pendingScreenRef.current === null) return;
+		if (isOnboarded) router.navigate(getScreenPath(pendingScreenRef.current));
+		pendingScreenRef.current = null;
 	});
 
+	useEffect(() => {
+		openPendingScreen();
+	}, [isCovered]);
+
 	useEffect(
-		() => notifications.subscribeToResponses((response) => handleResponse(response)),
-		[notifications],
+		() =>
+			notifications.subscribeToResponses(({ action, data }) => {
+				if (action === 'taken') dispatch(takeDose(data.dose));
+				pendingScreenRef.current = data.screen;
+				openPendingScreen();
+			}),
+		[notifications, dispatch],
 	);
 }
