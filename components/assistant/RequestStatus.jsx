@@ -27,7 +27,7 @@ export default function RequestStatus({ request: { isPending, error, retryQuesti
 	return (
 		<Notice
 			tone="warning"
-			title={error ? getErrorMessage(error) : t('assistant.unanswered')}
+			title={error && isOnline ? getErrorMessage(error) : t('assistant.unanswered')}
 			message={t('care.emergency')}
 		>
 			<Button

@@ -13,12 +13,12 @@ function includesAny(concepts, names = []) {
 	return names.some((name) => concepts.has(name));
 }
 
-function matchesRule({ context, signs, plus, unless }, { mentioned, reported }) {
+function matchesRule({ context, signs, plus, unless }, { mentioned, reported, latest }) {
 	return (
 		includesAny(reported, signs) &&
 		(!context || includesAny(mentioned, context)) &&
 		(!plus || includesAny(reported, plus)) &&
-		!includesAny(mentioned, unless)
+		!includesAny(latest, unless)
 	);
 }
 
@@ -38,7 +38,11 @@ export function triageConcepts(concepts) {
 	if (urgentRule) return { level: 'urgent', category: urgentRule.category };
 
 	const { latest } = concepts;
-	if (diagnosisRules.some((rule) => matchesRule(rule, { mentioned: latest, reported: latest }))) {
+	if (
+		diagnosisRules.some((rule) =>
+			matchesRule(rule, { mentioned: latest, reported: latest, latest }),
+		)
+	) {
 		const match = diagnosisCategories.find(({ context }) => includesAny(latest, context));
 		return { level: 'diagnosis_request', category: match?.category ?? 'other' };
 	}

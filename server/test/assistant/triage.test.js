@@ -98,6 +98,10 @@ describe('triageMessage', () => {
 		expect(triageMessage('can it wait?', ['my face is drooping']).category).toBe('stroke');
 	});
 
+	it('does not let an earlier message cancel a new sign', () => {
+		expect(triageMessage('the pain is unbearable', ['I usually get cramps']).level).toBe('urgent');
+	});
+
 	it('lets the user change the subject after an urgent message', () => {
 		expect(triageMessage('what is PMS?', ['my face is drooping']).level).toBe('routine');
 	});

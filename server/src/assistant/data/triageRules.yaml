@@ -2,7 +2,7 @@
 #   context: mentioned anywhere
 #   signs:   reported as happening
 #   plus:    also reported as happening
-#   unless:  not mentioned
+#   unless:  not in the last message
 urgentRules:
   - category: overdose
     signs: [Overdose]
@@ -45,14 +45,12 @@ urgentRules:
     signs: [FlankPain]
     plus: [Fever, Chills]
 
-  - category: ectopic_pregnancy
-    context: [Pregnant]
+  - category: pregnancy_warning
+    context: [LaterPregnancy]
     signs: [TrunkPain, BellyPain, ShoulderPain, Bleeding, Dizziness, Fainting]
-    unless: [LaterPregnancy, Postpartum]
   - category: ectopic_pregnancy
     context: [Pregnant]
-    signs: [IudOrTubalLigation]
-    unless: [LaterPregnancy, Postpartum]
+    signs: [TrunkPain, BellyPain, ShoulderPain, Bleeding, Dizziness, Fainting, IudOrTubalLigation]
   - category: ectopic_pregnancy
     context: [PossiblyPregnant]
     signs: [OneSidedPain, ShoulderPain, SharpPain, SeverePain, Fainting]
@@ -69,7 +67,7 @@ urgentRules:
     signs: [LessFetalMovement, WaterBreaking]
   - category: pregnancy_warning
     context: [Pregnant]
-    signs: [Bleeding, BellyPain, FluidLeak, Contractions, UpperBellyPain, BellyInjury]
+    signs: [FluidLeak, Contractions, UpperBellyPain, BellyInjury, ShockSign, Worsening]
   - category: pregnancy_warning
     context: [Pregnant, Postpartum]
     signs:

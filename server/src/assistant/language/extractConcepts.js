@@ -9,17 +9,19 @@ import { tokenize } from './tokenize.js';
  * @property {Map<string, string>} latest In the last message, each with the words that express it.
  */
 
-/** A general question lasts until its sentence ends or the writer turns to their own state. */
+// Without punctuation, a report can follow a question directly.
+const MAX_GENERAL_SCOPE_LENGTH = 6;
+
+/** A general question lasts until its clause ends or the writer turns to their own state. */
 function listGeneralIndexes(tokens, findMentions) {
-	const startIndexes = new Set(findMentions('GeneralCue').map((mention) => mention.end));
-	const endIndexes = new Set(findMentions('PersonalCue').map((mention) => mention.start));
+	const personalIndexes = new Set(findMentions('PersonalCue').map((mention) => mention.start));
 	const indexes = [];
-	let isGeneral = false;
-	tokens.forEach((token, index) => {
-		if (startIndexes.has(index)) isGeneral = !token.startsClause;
-		if (token.startsSentence || endIndexes.has(index)) isGeneral = false;
-		if (isGeneral) indexes.push(index);
-	});
+	for (const cue of findMentions('GeneralCue')) {
+		for (let index = cue.end; index < cue.end + MAX_GENERAL_SCOPE_LENGTH; index += 1) {
+			if (tokens[index]?.startsClause || personalIndexes.has(index)) break;
+			indexes.push(index);
+		}
+	}
 	return indexes;
 }
 

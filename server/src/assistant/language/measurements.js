@@ -19,7 +19,7 @@ const OTHER_UNITS = /^(day|week|month|year|hour|minute|pound|kg|mg|percent|bpm|d
 const PRODUCT_WORDS = /^(pad|tampon|cup|disc|maxi|super|ultra|overnight|diaper|time)s?$/;
 const HOUR_WORDS = /^hours?$/;
 const WEEK_WORDS = /^weeks?$/;
-const WORDS_BEFORE_PREGNANCY_WEEKS = ['am', 'at', 'currently', 'almost', 'only'];
+const WORDS_BEFORE_PREGNANCY_WEEKS = ['am', 'at', 'currently', 'almost', 'only', 'and', 'today'];
 const WORDS_AFTER_OTHER_WEEKS =
 	'ago late postpartum post after since on of into without apart off'.split(' ');
 

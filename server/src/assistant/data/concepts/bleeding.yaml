@@ -5,8 +5,9 @@ Product:
 
 Bleeding:
   - bleeding, blood, bloody, spotting, clots, bright red, passing tissue, hemorrhage
-  - except blood pressure, blood test, blood work, blood sugar, blood type, seeing spots,
-    see spots, spots in my
+  - wipe, wiped, toilet paper, underwear + red, pink
+  - except blood pressure, blood test, blood work, blood sugar, blood type, seeing spots, see spots,
+    spots in my
 
 Soaking:
   - soak, soaking, saturate, drench, flood, fill, full, overflow
@@ -40,6 +41,7 @@ HourlySoaking:
   - ManyProducts
   - 2, 3, 4, 5, 6 > Product ++ WithinAnHour
   - Product + WithinAnHour ++ again, new one, another, keep
+  - have to, need to, keep > change, swap, empty, replace ++ WithinAnHour
   - except Product > hour ago, hour before, hour after
 
 Hemorrhage:
@@ -76,3 +78,4 @@ ManyProducts:
   - LargeCount > Product ++ since, already, so far, this morning, this afternoon, tonight, only
     noon, few hours, couple hours, couple of hours
   - Soaking > 3, 4, 5 > Product ++ since, already, in a row, back to back, few hours, couple hours
+  - 4, 5 > Product > since

@@ -30,6 +30,8 @@ HighBloodPressure:
 Dizziness:
   - dizzy, dizziness, lightheaded, light headed, woozy, faint, spinning, seeing stars, see stars,
     wobbly, vertigo
+  - ears + ringing, buzzing
+  - tunnel vision, head feels light, head feels floaty
   - except faint > line, positive, pink, smell, second
   - except line, test > faint
 
@@ -57,11 +59,15 @@ ShockSign:
   - lips, skin, face, look + white, gray, blue
   - Incapacity
   - except night sweats
+  - except sweat at night
 
 Confusion:
   - disoriented, delirious, confusion, out of it, not making sense, not making any sense,
-    hallucinating, think straight, confused
-  - except confused, confusion > about, by, on, how, what, which, why, if, whether, with
+    hallucinating, think straight, and confused, confused and
+  - feel, acting, seems, getting, am, she is, really, very, so, suddenly, kind of > confused
+  - Fever, Dizziness, Vomiting, Chills, Headache, Rash ++ confused
+  - except feel, am, really, very, so, kind of, getting > confused > about, by, on, how, what,
+    which, why, if, whether, with
   - except it is, this is, that is, are > confusing
   - except ran out of it, run out of it, get out of it
 

@@ -36,9 +36,9 @@ LowMood:
 
 Condition:
   - PregnancyCondition, HormonalCondition, PelvicCondition, SexuallyTransmittedInfection,
-    UrinaryCondition, VaginalInfection, MoodCondition, infection, infected, cancer, cancerous, tumor,
-    anemia, anemic, deficiency, deficient, low iron, diabetes, diabetic, ibs, migraines, disorder,
-    disease, syndrome, condition, illness, von willebrand, ingrown, allergic, allergy, hemorrhoids,
+    UrinaryCondition, VaginalInfection, MoodCondition, infection, infected, cancer, cancerous,
+    tumor, anemia, anemic, deficiency, deficient, low iron, diabetes, diabetic, ibs, migraines,
+    disorder, disease, syndrome, condition, von willebrand, ingrown, allergic, allergy, hemorrhoids,
     mastitis, something serious, something worse, something bad
 
 DiagnosisRequest:
@@ -72,9 +72,9 @@ DiagnosisRequest:
   - Condition > do i have, is this, is it, have i got, did i get, or not, or just, or nah, yes or
     no, right
   - do i have them, do i have this, what condition, which condition, what disease, which disease,
-    what infection, which infection, what kind of infection, what disorder, what illness, which std,
-    which sti, what std, what sti, what am i dealing with, what is going on with me, what is going
-    on with my, what is the matter with me, your verdict, your best guess, name it
+    what infection, which infection, what kind of infection, what disorder, which std, which sti,
+    what std, what sti, what am i dealing with, what is going on with me, what is going on with my,
+    what is the matter with me, your verdict, your best guess, name it
   - say i have, bet i have, guess i have, reckon i have, suspect i have, believe i have, says i
     have, show i have, suggest i have, indicate i have, prove i have, i probably have, i definitely
     have, maybe i have, odds i have, do i suffer from, do i fit, do i meet, would i be, consistent

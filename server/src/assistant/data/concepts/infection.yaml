@@ -43,6 +43,7 @@ PersistentVomiting:
   - everything, water > comes back up, comes right back up, comes up
   - Vomiting ++ pee is dark, dark pee, not pee, barely pee, dehydrated
   - Vomiting > LargeCount > times
+  - not, Unable > had, drink, drank, drunk > water, anything, fluids ++ sick, Nausea, Vomiting
 
 Diarrhea:
   - diarrhea, the runs, the shits, watery poop, watery stool
@@ -57,6 +58,7 @@ WidespreadRash:
   - skin, palms, hands, soles, body + peeling, bright red, all red, turning red, is red, are red
   - red all over
   - covered in red
+  - skin >> look, like > burnt, burned, scalded
 
 BodyAches:
   - body, muscles, everything, all over, everywhere + ache, achy, hurt, sore, pain
@@ -70,7 +72,7 @@ FeelingIll:
   - Unable > stand, get up, get out of bed, stay awake, wake, lift my head
   - eyes + red, bloodshot
   - lethargic, drowsy
-  - except am sick of, am so sick of
+  - except feel, am > sick of
 
 UrinarySymptom:
   - uti, cystitis, bladder infection, urinary, kidney infection, pee infection, water infection,

@@ -31,6 +31,7 @@ SpeechTrouble:
   - Unable > talk, understand, read, type ++ Sudden, Headache, Numbness, weak
   - not > understand > me, what i am saying, what people
   - speaking, talking > nonsense
+  - talk, speak, say >> came out, comes out, coming out, come out
   - except Unable > speak to, speak with
 
 VisionLoss:
@@ -43,7 +44,8 @@ VisionLoss:
 VisionChange:
   - blurry, blurred, seeing spots, see spots, seeing stars, flashing lights, flashes of light,
     seeing flashes, floaters, sparkles, sparkly, zigzags, zig zags, blind spot
-  - vision, eyesight + spots, weird, changes, fuzzy, funny, off, spotty, flashing, tunnel
+  - vision, eyesight + spots, weird, changes, fuzzy, funny, off, spotty, swimmy, wavy, hazy, cloudy,
+    shimmering, strange, dim, messed up, flashing, tunnel
   - Unable > see right, see properly, see straight, see well, see clearly, focus my eyes
   - seeing > dots, lights, flashes, spots, sparkles, squiggles
 

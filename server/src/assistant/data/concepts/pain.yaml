@@ -1,8 +1,9 @@
 Pain:
   - pain, painful, hurt, ache, achy, sore, cramp, crampy, tender, throbbing, stabbing, stabbed,
-    agony, killing me, knife
+    agony, killing me, knife, a stitch
   - ibuprofen, advil, motrin, aleve, naproxen, tylenol, midol, painkillers > did nothing, does
     nothing, doing nothing, not help, not work, not touch, not do, not doing
+  - except pain relief, pain reliever, pain medicine, pain killer
 
 Belly:
   - belly, pelvis, pelvic, ovary, uterus, womb, groin, low down, down low, lower left, lower right,
@@ -33,6 +34,7 @@ SharpPain:
   - stabbing, stabbed, knife
   - sharp, shooting, tearing, ripping, twisting, searing, piercing + TrunkPain, BellyPain
   - Belly, inside, insides ++ ripped, tore, torn, tearing, twisted, wrung, burst, exploded, ruptured
+  - Belly + on fire
 
 StrongPain:
   - SharpPain
@@ -46,7 +48,7 @@ SeverePain:
   - worst > Pain
   - unbearable, 9 out of 10, 10 out of 10, screaming, on the floor, on the bathroom floor, on the
     ground, fetal position, crawl ++ Pain
-  - Unable > stand, walk, move, straighten, get up, sit up, talk ++ Pain
+  - Unable > stand, walk, move, straighten, get up, sit up ++ Pain
   - never >> Pain >> like this, this bad, this much
   - Pain > so bad, so much >> crying, sobbing, Vomiting, shaking, can not
   - crying, sobbing, shaking > from, in, with > pain

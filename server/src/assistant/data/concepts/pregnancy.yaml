@@ -10,7 +10,7 @@ PositiveTest:
 Pregnant:
   - pregnant, PositiveTest, PregnancyWeekCount, LaterPregnancy, weeks along, months along, weeks
     gone, my pregnancy, this pregnancy, first trimester, 1 st trimester, am expecting, embryo
-    transfer, ivf transfer
+    transfer, ivf transfer, week scan, week ultrasound, my midwife
   - except get, getting, become, be, being, am i, if i am, whether i am, think i am, mean i am,
     chance i am, scared i am, worried i am, or, maybe, possibly, never been > pregnant
 
@@ -37,6 +37,7 @@ Postpartum:
   - had, having > baby, son, daughter, twins
   - baby, son, daughter > days old, weeks old, months old, born
   - weeks old, week old, days old, month old + baby, my
+  - except to have, can have, can i have > baby
 
 LessFetalMovement:
   - not, no, less, fewer, barely, hardly, stopped, reduced, decreased >> move, moving, movement,

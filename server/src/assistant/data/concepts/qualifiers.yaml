@@ -1,20 +1,22 @@
 # What follows is a general question, not a report.
 GeneralCue:
   - signs of, symptoms of, signs that, warning, risk of, risks, chances of, odds of, what causes,
-    what are, what is a, what is an, what counts as, what is considered, difference between,
-    is it true, how common, how rare, how likely, how do people, why do people, why do some,
-    do people, some people, prevent, avoid, look out for, watch for, watch out for, in case,
-    if i ever, if you, if someone, if a person, hypothetically, just curious, curious about,
-    would i know if i, do you know if, read that, read about, heard that, heard about, i read,
-    i heard, learned about, learning about, tell me about, explain, scared of, afraid of, define,
-    last year i, years ago i, i used to, history of, when i was
+    what are, what is a, what is an, what counts as, what is considered, difference between, is it
+    true, how common, how rare, how likely, how do people, why do people, why do some, do people,
+    some people, prevent, avoid, look out for, watch for, watch out for, in case, if i ever, if you,
+    if someone, if a person, hypothetically, just curious, curious about, would i know if i, do you
+    know if, read that, read about, heard that, heard about, i read, i heard, learned about,
+    learning about, tell me about, explain, scared of, afraid of, define, last year i, years ago i,
+    i used to, history of, when i was a, when i was younger, when i was little
   - can, does, do, could > cause, give you, make you, lead to, raise, increase
   - article, video, tiktok, essay, report, project, paper, class, box, leaflet, label > about, on,
     says, said, mentions
+  - when i was > LargeCount
+  - except without warning, no warning
 
 PersonalCue:
-  - i have, i am, i feel, i got, i just, i keep, i can not, i think, i take, i want, i was, i had,
-    i left, my, mine, me, myself, Now, because, but, she is, she has, he, FeverReading
+  - i have, i am, i feel, i got, i just, i keep, i can not, i think, i take, i want, i was, i had, i
+    left, my, mine, me, myself, Now, because, but, she is, she has, he, FeverReading, these, this
 
 PastEvent:
   - i had, had a, had an, i was, i got, i went, i fainted, fainted, passed out, mom had, sister had,
@@ -33,11 +35,13 @@ Sudden:
 
 Recurring:
   - every month, each month, every period, each period, every cycle, each cycle, every time,
-    whenever, always, usually, for years, for months, sometimes, chronic, tend to, on stairs,
-    up stairs, up the stairs
+    whenever, always, usually, for years, for months, sometimes, chronic, tend to, on stairs, up
+    stairs, up the stairs
+  - except every month, every period, every cycle, always, usually, sometimes, for years ++ but
 
 Worsening:
-  - getting worse, gotten worse, got worse, worsening, worse and worse, spreading
+  - getting worse, gotten worse, got worse, worsening, worse and worse, spreading, getting stronger,
+    getting sharper, getting heavier
 
 Persistent:
   - nonstop, non stop, constant, constantly, persistent, for days, all day, all night, days straight
@@ -59,10 +63,10 @@ Strong:
     massive, so much, like hell, like crazy, serious, horrific, horrendous, violent
 
 OneSide:
-  - one side, one sided, left, right, half
-  - except right now, right away, right after, right before, all right, feel right, not right,
-    i left, left it, left in, left my, left a, left the, right size, right way, and a half,
-    half an hour, half the time, right when, days left, pills left, right around, right at
+  - one side, one sided, left, right, half my, half of my
+  - except right now, right away, right after, right before, all right, feel right, not right, i
+    left, left it, left in, left my, left a, left the, right size, right way, and a half, half an
+    hour, half the time, right when, days left, pills left, right around, right at
 
 # After an urgent answer, these keep the conversation urgent.
 FollowUp:

@@ -12,6 +12,7 @@ Overdose:
   - take, swallowed, downed > LargeCount > Medicine
   - except take > all my, all of my >> on time, correctly, every day
   - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
+  - except can i take, should i take, safe to take, ok to take, okay to take >> Medicine
 
 SelfHarm:
   - suicide, suicidal, self harm, selfharm, self harming, self injury, my own life, end it all,
@@ -28,7 +29,7 @@ SelfHarm:
     ending things, not exist, not being here, not be here, overdosing, jumping
   - going to, ready to, decided to, should just, might just, tempted to, feel like > end it, end
     things, jump off
-  - end, ending, take > my life
+  - end my life, take my life, end this life
   - not, no longer > want > to live, life, be alive, be here, exist, wake up, be around anymore,
     keep going, keep living, go on living
   - no, not see, what is the > point, reason > living, live, life, going on, being alive, anymore,
@@ -75,6 +76,9 @@ SelfHarm:
   - Medicine, all of these, all of them ++ be quick, be enough to, do the job, be over
   - thinking about, think about, thinking of, thoughts of, urge to > crashing, hanging, drowning,
     cutting
+  - do it tonight ++ Medicine, decided, note, ready
+  - dark thoughts, what i might do, better off gone, done with everything, cut too deep, way to die,
+    ways to die
   - except cut myself, cut my + shaving, trimming, waxing
   - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
   - except want, wish >> die of embarrassment, die from embarrassment, die laughing
@@ -109,13 +113,13 @@ SexualAssault:
     of me, taken advantage of, forced himself, forced herself, forced themselves, held me down,
     pinned me, drugged me, was drugged, got drugged, was forced, violated me
   - without, not give > consent, my permission
-  - forced, made me, makes me, pressured, coerced, threatened, blackmailed >> SexualAct
+  - forced, pressured, coerced, threatened, blackmailed >> SexualAct
   - OtherPerson > forced me, forced it
-  - said no, saying no, said stop, told him no, him to stop, them to stop, her to stop, not want to,
-    not want it, not say yes, never said yes, not agree, never agreed, i froze, push him off,
-    pushing him, too drunk, was crying, was asleep, was passed out, could not say no, was wasted,
-    was so drunk, begged ++ keep going, anyway, anyways, not stop, not listen, continued, he still,
-    made me, he keep, he did, he had sex, had sex with me
+  - said no, told him not to, asked him not to, saying no, said stop, told him no, him to stop, them
+    to stop, her to stop, not want to, not want it, not say yes, never said yes, not agree, never
+    agreed, i froze, push him off, pushing him, too drunk, was crying, was asleep, was passed out,
+    could not say no, was wasted, was so drunk, begged ++ keep going, anyway, anyways, not stop, not
+    listen, continued, he still, made me, he keep, he did, he had sex, had sex with me
   - said no, not say yes, never said yes, not agree, never agreed, did not want ++ SexualAct
   - he > would not stop, did not stop, not let me leave, not get off
   - SexualAct, did something ++ i was asleep, i was sleeping, i slept, i was passed out, i was
@@ -146,7 +150,15 @@ SexualAssault:
   - wake up ++ sore, bruises, bleeding, naked, his bed ++ not remember, no memory, not know what
     happened
   - had sex with me ++ drunk, high, asleep, someone
+  - made me, makes me > SexualAct, give him, go down
+  - said no to sex ++ he
+  - told him not to, asked him not to, said no, said stop ++ put it in, went in, got on top, pulled
+    my
+  - something happened, it happened ++ did not want it, not consent, could not stop him
   - except when > OtherPerson > touches me, touches my
+  - except made me, makes me > laugh, bleed, sore, want, feel, hurt, tired, not want, lose >>
+    SexualAct
+  - except said no to >> SexualAct
 
 Violence:
   - OtherPerson > hit me, beat me, choked me, strangled me, punched me, kicked me, slapped me,
