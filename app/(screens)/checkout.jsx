@@ -41,7 +41,7 @@ export default function CheckoutScreen() {
 
 	function handleOutcome(outcome) {
 		if (outcome?.status === 'approved') {
-			router.dismissAll();
+			if (router.canDismiss()) router.dismissAll();
 			router.replace(`/orders/${outcome.orderId}`);
 		} else {
 			scrollRef.current.scrollTo({ y: 0 });
