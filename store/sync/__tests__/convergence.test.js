@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { createDayLog } from '@/lib/dayLogs';
 import { createTombstone, stampRecord } from '@/store/records';
 import { selectQueuedCount } from '@/store/selectors/sync';
+import { selectSyncStatus } from '@/store/syncStatusSlice';
 import {
 	createSyncedPhones,
 	deliverRequest,
@@ -85,7 +86,7 @@ const editArbitrary = createStepArbitrary('edit', {
 const syncArbitrary = createStepArbitrary('sync', {
 	transport: fc.constantFrom(deliverRequest, dropRequest, dropResponse),
 	deliveredCount: fc.nat(4),
-	isAwaited: fc.boolean(),
+	overlapCount: fc.nat(8),
 });
 const stepArbitrary = fc.oneof(
 	{ weight: 5, arbitrary: editArbitrary },
@@ -108,30 +109,37 @@ function writeRecord(phone, { type, target: [collectionName, key, buildFields], 
 	return { collection, record: findRecord() };
 }
 
-/** Requests after the first `deliveredCount` use `transport`. */
-function startSync(phone, { transport, deliveredCount }) {
+/**
+ * Requests after the first `deliveredCount` use `transport`, and each upload is in flight for as
+ * long as `runOverlappingSteps` takes.
+ */
+function runSync(phone, { transport, deliveredCount }, runOverlappingSteps) {
 	const lastDeliveredCount = phone.routes.length + deliveredCount;
-	phone.transport = (send) => (phone.routes.length > lastDeliveredCount ? transport(send) : send());
+	phone.transport = async (send, route) => {
+		if (route.startsWith('PUT')) await runOverlappingSteps();
+		return phone.routes.length > lastDeliveredCount ? transport(send) : send();
+	};
 	return phone.sync();
 }
 
-/** Returns every write. A sync that is not awaited overlaps the following steps. */
+/** Returns every write. A phone that is already syncing skips a sync or a restart. */
 async function runSteps(phones, steps) {
+	const remainingSteps = [...steps];
 	const writes = [];
-	const syncs = [];
-	for (const step of steps) {
+	while (remainingSteps.length > 0) {
+		const step = remainingSteps.shift();
 		const phone = phones[step.phoneIndex];
-		if (step.type === 'sync') {
-			syncs.push(startSync(phone, step));
-			if (step.isAwaited) await syncs.at(-1);
-		} else if (step.type === 'restart') {
-			await Promise.all(syncs);
-			phones[step.phoneIndex] = await restartPhone(phone);
-		} else {
+		const isIdle = selectSyncStatus(phone.getState()).runId === null;
+		if (step.type === 'edit' || step.type === 'delete') {
 			writes.push(writeRecord(phone, step));
+		} else if (step.type === 'restart' && isIdle) {
+			phones[step.phoneIndex] = await restartPhone(phone);
+		} else if (step.type === 'sync' && isIdle) {
+			await runSync(phone, step, async () => {
+				writes.push(...(await runSteps(phones, remainingSteps.splice(0, step.overlapCount))));
+			});
 		}
 	}
-	await Promise.all(syncs);
 	return writes;
 }
 
