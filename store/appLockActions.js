@@ -13,7 +13,7 @@ import {
 
 // A slow hash would protect nothing more: whoever can decrypt this row can decrypt the records.
 function hashPin(pin, salt) {
-	return bytesToHex(sha256(`${salt}:${pin}`));
+	return bytesToHex(sha256(new TextEncoder().encode(`${salt}:${pin}`)));
 }
 
 /**
