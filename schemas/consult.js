@@ -17,6 +17,7 @@ import {
 	createTextSchema,
 	US_PHONE_PATTERN,
 } from './fields';
+import { pharmacySchema } from './pharmacy';
 import { stateSchema } from './state';
 
 const MIN_BIRTH_DATE = '1900-01-01';
@@ -71,11 +72,7 @@ export const patientSchema = z.object({
 	hasConsented: z.literal(true, t('consent')),
 });
 
-export const typedPharmacySchema = z.object({
-	name: createRequiredTextSchema(100, t('pharmacyName')),
-	address: createRequiredTextSchema(200, t('pharmacyAddress')),
-	phone: z.string().trim().regex(US_PHONE_PATTERN, t('phone')),
-});
+export const typedPharmacySchema = pharmacySchema.pick({ name: true, address: true, phone: true });
 
 export const prescriptionSchema = z.object({
 	drugName: createRequiredTextSchema(200, t('drugName')),

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -37,7 +36,7 @@ export default function ConsultChat({
 }) {
 	const { t } = useTranslation(undefined, { keyPrefix: 'consult.chat' });
 	const isOnline = useIsOnline();
-	const [draft, setDraft] = useState('');
+	const { draft, setDraft } = chat;
 	const isActive = consult.status === 'active';
 
 	useDiscardGuard(isActive && (draft.trim() !== '' || chat.unsentMessages.length > 0));

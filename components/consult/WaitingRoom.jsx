@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { extendWait, refundConsult } from '@/api/consults';
 import OfflineNotice from '@/components/network/OfflineNotice';
+import PermissionNotice from '@/components/reminders/PermissionNotice';
 import EmptyState from '@/components/ui/empty-state';
 import { formatPrice } from '@/lib/formatPrice';
 
@@ -52,6 +53,7 @@ export default function WaitingRoom({ consult }) {
 					/>
 				</EmptyState>
 			)}
+			<PermissionNotice deniedMessage={t('notificationsDenied')} />
 			<PharmacyCard pharmacy={consult.pharmacy}>
 				<ChangePharmacyButton consult={consult} />
 			</PharmacyCard>

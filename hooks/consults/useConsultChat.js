@@ -15,6 +15,8 @@ import { useSocket } from './useSocket';
  * @property {{ id: string, text: string, error?: Error }[]} unsentMessages
  * @property {boolean} isConnected
  * @property {(message: { id: string, text: string }) => void} sendMessage Also retries a message.
+ * @property {string} draft It is kept while a released consult waits for its next doctor.
+ * @property {(draft: string) => void} setDraft
  */
 
 /**
@@ -26,6 +28,7 @@ import { useSocket } from './useSocket';
 export function useConsultChat(consultId) {
 	const { client } = useApi();
 	const queryClient = useQueryClient();
+	const [draft, setDraft] = useState('');
 	const [attemptsById, setAttemptsById] = useState({});
 	const messagesKey = [...getConsultKey(consultId), 'messages'];
 	const getCachedMessages = () => queryClient.getQueryData(messagesKey) ?? [];
@@ -77,5 +80,12 @@ export function useConsultChat(consultId) {
 
 	const storedIds = new Set(messagesQuery.data?.map(({ id }) => id));
 	const unsentMessages = Object.values(attemptsById).filter(({ id }) => !storedIds.has(id));
-	return { messagesQuery, unsentMessages, isConnected: socket !== null, sendMessage };
+	return {
+		messagesQuery,
+		unsentMessages,
+		isConnected: socket !== null,
+		sendMessage,
+		draft,
+		setDraft,
+	};
 }
