@@ -1,4 +1,12 @@
-// SKELETON: the owning feature replaces this file.
-export function createFakeHealthStore() {
-	return {};
+/**
+ * @param {import('@/lib/import/entries').ImportEntry[]} [entries]
+ * @returns {import('@/device/healthStore').HealthStoreService}
+ */
+export function createFakeHealthStore(entries = []) {
+	return {
+		name: 'appleHealth',
+		async *readPages() {
+			yield { entries, progress: 0 };
+		},
+	};
 }
