@@ -49,6 +49,12 @@ export default function InsightsScreen() {
 					value={t('insights.history.count', { count: cycleCount })}
 					onPress={() => router.push('/cycle-history')}
 				/>
+				<ListRow
+					icon="document-text"
+					title={t('report.title')}
+					subtitle={t('report.linkHint')}
+					onPress={() => router.push('/report')}
+				/>
 			</ListGroup>
 		</TabScreen>
 	);
