@@ -2,20 +2,29 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import MonthCalendar from '@/components/calendar/MonthCalendar';
 import StepScreen from '@/components/onboarding/StepScreen';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { useToday } from '@/hooks/useToday';
-import { getPeriodRange } from '@/lib/cycle/deriveCycles';
+import { deriveCycles, getPeriodRange } from '@/lib/cycle/deriveCycles';
 import { isDateInRange } from '@/lib/dates';
+import { formatMediumDate } from '@/lib/formatDates';
+import { selectDayLogs } from '@/store/dayLogsSlice';
 
 export default function PeriodSetupScreen() {
 	const { t } = useTranslation();
 	const router = useRouter();
 	const today = useToday();
-	const [visibleDate, setVisibleDate] = useState(today);
+	const importedLogs = useSelector(selectDayLogs).filter(
+		({ source, isPeriod }) => source === 'import' && isPeriod,
+	);
+	const importedDates = new Set(importedLogs.map(({ date }) => date));
+	const importedCycles = deriveCycles(importedLogs);
+	const lastImportedStartDate = importedCycles.at(-1)?.startDate;
+	const [visibleDate, setVisibleDate] = useState(null);
 	const { field } = useController({ name: 'periodStartDates' });
 	const periodLength = useWatch({ name: 'avgPeriodLen' });
 	const periods = field.value.map((startDate) => getPeriodRange({ startDate, periodLength }));
@@ -27,7 +36,7 @@ export default function PeriodSetupScreen() {
 			field.onChange(
 				periods.filter((period) => !isDateInRange(date, period)).map((period) => period.startDate),
 			);
-		} else {
+		} else if (!importedDates.has(date)) {
 			// A new period replaces one that it overlaps, which corrects a start that was a day late.
 			const newPeriod = getPeriodRange({ startDate: date, periodLength });
 			field.onChange([
@@ -37,26 +46,42 @@ export default function PeriodSetupScreen() {
 		}
 	}
 
-	const hasPeriods = periods.length > 0;
+	const hasPeriods = periods.length > 0 || importedCycles.length > 0;
 	return (
 		<StepScreen
 			step="periods"
 			footer={
-				<Button
-					variant={hasPeriods ? 'primary' : 'secondary'}
-					label={t(hasPeriods ? 'common.continue' : 'onboarding.periods.unknown')}
-					onPress={() => router.push('/setup/categories')}
-				/>
+				<>
+					<Button
+						variant={hasPeriods ? 'primary' : 'secondary'}
+						label={t(hasPeriods ? 'common.continue' : 'onboarding.periods.unknown')}
+						onPress={() => router.push('/setup/categories')}
+					/>
+					<Button
+						variant="ghost"
+						icon="download-outline"
+						label={t('transfer.link.title')}
+						onPress={() => router.push('/import')}
+					/>
+				</>
 			}
 		>
+			{importedCycles.length > 0 && (
+				<Notice
+					tone="fertile"
+					icon="checkmark-circle"
+					title={t('transfer.setup.imported', { count: importedCycles.length })}
+					message={t('transfer.setup.latest', { date: formatMediumDate(lastImportedStartDate) })}
+				/>
+			)}
 			<MonthCalendar
-				visibleDate={visibleDate}
+				visibleDate={visibleDate ?? lastImportedStartDate ?? today}
 				onVisibleDateChange={setVisibleDate}
-				getStates={(date) => (isPeriodDay(date) ? ['period'] : [])}
+				getStates={(date) => (isPeriodDay(date) || importedDates.has(date) ? ['period'] : [])}
 				maxDate={today}
 				onDayPress={togglePeriod}
 			/>
-			{hasPeriods && (
+			{periods.length > 0 && (
 				<Notice
 					title={t('onboarding.periods.count', { count: periods.length })}
 					message={t('onboarding.periods.addMore')}
