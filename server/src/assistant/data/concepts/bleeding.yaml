@@ -78,4 +78,4 @@ ManyProducts:
   - LargeCount > Product ++ since, already, so far, this morning, this afternoon, tonight, only
     noon, few hours, couple hours, couple of hours
   - Soaking > 3, 4, 5 > Product ++ since, already, in a row, back to back, few hours, couple hours
-  - 4, 5 > Product > since
+  - 4, 5 > Product ++ since > pm, noon, lunch, dinner

@@ -39,7 +39,7 @@ PersistentVomiting:
   - not, nothing, Unable > keep, stay, hold > down
   - not stop > Vomiting
   - Vomiting + nonstop, non stop, constantly, all day, all night, for days, everything, every hour
-  - not, barely > pee > since, all day, hours
+  - not, barely > pee ++ since, all day, hours
   - everything, water > comes back up, comes right back up, comes up
   - Vomiting ++ pee is dark, dark pee, not pee, barely pee, dehydrated
   - Vomiting > LargeCount > times
