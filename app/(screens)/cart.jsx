@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import Screen from '@/components/layout/Screen';
 import OfflineNotice from '@/components/network/OfflineNotice';
+import OnlineButton from '@/components/network/OnlineButton';
 import CartItemCard from '@/components/shop/CartItemCard';
-import OnlineButton from '@/components/shop/OnlineButton';
 import ShopEmptyState from '@/components/shop/ShopEmptyState';
 import Totals from '@/components/shop/Totals';
 import Card from '@/components/ui/card';

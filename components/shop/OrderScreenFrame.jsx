@@ -5,8 +5,7 @@ import Screen from '@/components/layout/Screen';
 import ScrollBody from '@/components/layout/ScrollBody';
 import OfflineNotice from '@/components/network/OfflineNotice';
 import QueryView from '@/components/network/QueryView';
-
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '@/components/network/usePullToRefresh';
 
 /** @typedef {import('@/constants/shop').Order} Order */
 

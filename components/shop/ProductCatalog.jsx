@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import ItemList from '@/components/layout/ItemList';
 import OfflineNotice from '@/components/network/OfflineNotice';
+import { usePullToRefresh } from '@/components/network/usePullToRefresh';
 import Button from '@/components/ui/button';
 import EmptyState from '@/components/ui/empty-state';
 import Icon from '@/components/ui/icon';
@@ -14,7 +15,6 @@ import { searchProducts } from '@/lib/shop/searchProducts';
 import CategoryFilter from './CategoryFilter';
 import ProductCard from './ProductCard';
 import { getCategoryLabel } from './shopText';
-import { usePullToRefresh } from './usePullToRefresh';
 
 /** @param {{ query: ReturnType<typeof import('@/hooks/shop/products').useProducts> }} props `query` has data. */
 export default function ProductCatalog({ query }) {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import OnlineButton from '@/components/shop/OnlineButton';
+import OnlineButton from '@/components/network/OnlineButton';
 import OrderActionButton from '@/components/shop/OrderActionButton';
 import OrderDetails from '@/components/shop/OrderDetails';
 import OrderScreenFrame from '@/components/shop/OrderScreenFrame';
