@@ -3,6 +3,7 @@ import { v7 as createUuid } from 'uuid';
 import { listDerivedMisses } from '@/lib/birthControl/doseHistory';
 import { MISSED_AFTER_MS } from '@/lib/birthControl/doses';
 import { isIntervalMethod } from '@/lib/birthControl/methods';
+import { shiftDate } from '@/lib/dates';
 import { toZonedDateTime } from '@/lib/timeZones';
 
 import { putBirthControls } from './birthControlsSlice';
@@ -32,6 +33,11 @@ export function addMethod(fields) {
 	};
 }
 
+/** A miss dates from before its dose, so that it loses to a check made on another phone. */
+function stampMiss(miss) {
+	return { ...miss, updatedAt: new Date(shiftDate(miss.dueDate, -1)).toISOString(), isDirty: true };
+}
+
 /**
  * Misses follow from the schedule, so a change to it would rewrite the past. This stores the misses
  * so far, and tracks the new schedule only for doses that are still within their 12 hours.
@@ -53,7 +59,7 @@ export function updateMethod(id, changes) {
 		const trackedSince = new Date(
 			Math.max(Date.parse(method.trackedSince), now - MISSED_AFTER_MS),
 		).toISOString();
-		dispatch(putDoses(misses.map(stampRecord)));
+		dispatch(putDoses(misses.map(stampMiss)));
 		dispatch(putBirthControls([stampRecord({ ...method, ...changes, trackedSince })]));
 	};
 }

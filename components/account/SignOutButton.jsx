@@ -8,6 +8,7 @@ import { useErasePhone } from '@/hooks/account/useErasePhone';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 import { selectProfile } from '@/store/profileSlice';
 import { selectQueuedCount, selectRefusals } from '@/store/selectors/sync';
+import { selectOwnedShares } from '@/store/sharesSlice';
 
 function selectDirtyRecordCount(state) {
 	return selectQueuedCount(state) + selectRefusals(state).length;
@@ -19,6 +20,7 @@ export default function SignOutButton() {
 	const confirm = useConfirm();
 	const { email, isOnboarded, storageMode } = useSelector(selectProfile);
 	const dirtyRecordCount = useSelector(selectDirtyRecordCount);
+	const shares = useSelector(selectOwnedShares);
 	const erasure = useErasePhone({ onError: (error) => showToast(getErrorMessage(error), 'error') });
 
 	function getWarning() {
@@ -31,7 +33,9 @@ export default function SignOutButton() {
 	async function signOut() {
 		const warning = getWarning();
 		const confirmLabel = t(warning.isDestructive ? 'eraseConfirm' : 'confirm');
-		if (await confirm({ title: t('title'), confirmLabel, ...warning })) erasure.mutate('session');
+		const message = shares.length > 0 ? `${warning.message}\n\n${t('shares')}` : warning.message;
+		const isConfirmed = await confirm({ ...warning, title: t('title'), message, confirmLabel });
+		if (isConfirmed) erasure.mutate('session');
 	}
 
 	if (email === null) return null;

@@ -67,6 +67,17 @@ describe('a pill', () => {
 		expect(listHistory(store)).toEqual(['2026-06-16 missed', '2026-06-15 missed']);
 	});
 
+	it('dates a stored miss before its dose, so that a check on another phone wins', async () => {
+		const store = await createStoreWithMethod();
+
+		store.dispatch(updateMethod(METHOD_ID, { name: 'Morning' }));
+
+		expect(selectDoses(store.getState())[0]).toMatchObject({
+			dueDate: '2026-06-15',
+			updatedAt: '2026-06-14T00:00:00.000Z',
+		});
+	});
+
 	it('gains no misses when a correction turns past days into hormone days', async () => {
 		const store = await createStoreWithMethod({ startDate: '2026-05-25' });
 
