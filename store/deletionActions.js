@@ -49,13 +49,14 @@ function loadPendingDeletionScope() {
  * @returns {Thunk}
  */
 export function erasePhone(scope) {
-	return async (dispatch, getState, { services: { secureStore }, api, persistence }) => {
+	return async (dispatch, getState, { services: { files, secureStore }, api, persistence }) => {
 		await api.suspendRequests(async () => {
 			const token = await secureStore.getItem(SECURE_KEYS.accessToken);
 			if (token) await addPendingDeletion(secureStore, { scope, token });
 			// The key goes first: an interrupted erasure must not leave readable records without a lock.
 			await secureStore.removeItem(SECURE_KEYS.encryptionKey);
 			await persistence.erase();
+			files.removeTemporaryFiles();
 		});
 		await dispatch(loadPendingDeletionScope());
 	};
