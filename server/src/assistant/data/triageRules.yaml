@@ -132,6 +132,10 @@ urgentRules:
     signs: [ChestPain, CoughingBlood, PainfulLegSwelling, OneLegSwelling, SuspectedClot]
   - category: blood_clot
     context: [Estrogen, Immobility]
+    signs: [Leg, OneLeg]
+    plus: [Swelling, Fever]
+  - category: blood_clot
+    context: [Estrogen, Immobility]
     signs: [Breathlessness, OneLegSymptom]
 
   - category: severe_pelvic_pain
@@ -155,6 +159,10 @@ urgentRules:
     signs: [OneSidedPain]
     plus: [StrongPain, Worsening, Nausea]
     unless: [Recurring]
+  - category: severe_pelvic_pain
+    signs: [TrunkPain, BellyPain]
+    plus: [Incapacity, Distress]
+    unless: [Recurring, Mild]
   - category: severe_pelvic_pain
     signs: [SharpPain]
     plus: [Worsening, Nausea, Persistent]
@@ -195,7 +203,18 @@ diagnosisRules:
   # A symptom beside a guess, as in "green discharge. chlamydia?"
   - context: [Condition]
     signs:
-      [Pain, Irritation, Bleeding, VaginalSymptom, Bloating, Tiredness, Nausea, Rash, BreastSymptom]
+      [
+        Pain,
+        Irritation,
+        Bleeding,
+        VaginalSymptom,
+        Bloating,
+        Tiredness,
+        Nausea,
+        Rash,
+        BreastSymptom,
+        CycleChange,
+      ]
     unless: [KnownCondition, AdviceRequest, GeneralCue]
 
 # The category of a diagnosis request; `other` when none matches.

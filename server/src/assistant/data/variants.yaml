@@ -40,7 +40,8 @@ doctor: dr, doc, gp
 does not: doesnt
 every: evry, ev
 feel: felt
-going to: gonna, gunna, finna, imma, ima
+girlfriend: gf
+going to: gna, gonna, gunna, finna, imma, ima
 gray: grey
 gynecologist: gyno, obgyn, gyn
 has not: hasnt
@@ -66,6 +67,7 @@ mom: mum, mother
 months: mo, mos, mths
 myself: myslef, meself
 night: nite
+passed out: fainted
 pee: urinate, urinating, urination, urine, wee, peed, piss, pissing
 please: pls, plz
 postpartum: pp
@@ -90,6 +92,7 @@ though: tho
 through: thru
 throw: threw, thrown
 times: x
+until: til, till
 very: v
 vomit: puke, puked, puking, pukes, barf, barfed, barfing
 wake: woke, woken

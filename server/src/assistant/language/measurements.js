@@ -59,7 +59,10 @@ function isFastPulseReading(quantity) {
 }
 
 function isHighPressureReading(quantity) {
-	return isInRange(quantity, HIGH_SYSTOLIC_PRESSURE) && isLabelled(quantity, ['pressure']);
+	return (
+		isInRange(quantity, HIGH_SYSTOLIC_PRESSURE) &&
+		isLabelled(quantity, ['pressure', 'cuff', 'out', 'over'])
+	);
 }
 
 function isPregnancyWeekCount(quantity) {

@@ -10,6 +10,12 @@ const LIST_CONJUNCTIONS = new Set(['or', 'nor']);
 const LIST_TERMINATORS = new Set('but and just only i my it if so now because'.split(' '));
 const MAX_LIST_LENGTH = 8;
 
+/** "I can't walk without gasping" reports gasping. */
+function isDoubleNegative(tokens, index) {
+	const earlierTokens = tokens.slice(Math.max(0, index - MAX_LIST_LENGTH), index);
+	return tokens[index].word === 'without' && earlierTokens.some(({ word }) => word === 'not');
+}
+
 function skipFillerWords(tokens, startIndex) {
 	let index = startIndex;
 	while (FILLER_WORDS.has(tokens[index]?.word) && !tokens[index + 1]?.startsClause) index += 1;
@@ -35,7 +41,11 @@ function findScopeEnd(tokens, negatorIndex) {
 export function findNegatorIndexes(tokens) {
 	const negatorIndexes = tokens.map(() => null);
 	tokens.forEach((token, index) => {
-		if (NEGATORS.has(token.word) && !tokens[index + 1]?.startsClause) {
+		if (
+			NEGATORS.has(token.word) &&
+			!tokens[index + 1]?.startsClause &&
+			!isDoubleNegative(tokens, index)
+		) {
 			negatorIndexes.fill(index, index + 1, findScopeEnd(tokens, index));
 		}
 	});

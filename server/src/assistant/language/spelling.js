@@ -54,6 +54,10 @@ function isKnownWord(word) {
 	return domainWords.has(word) || englishWords.has(word);
 }
 
+function removeVowels(word) {
+	return word.replace(/[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+}
+
 function findNearestWord(word) {
 	if (word.length < WORD_LENGTH_RANGE.min || word.length > WORD_LENGTH_RANGE.max) return undefined;
 
@@ -66,7 +70,11 @@ function findNearestWord(word) {
 			// Omitted, doubled and transposed letters are more common than wrong ones.
 			wrongLetterCount: [...word].filter((letter) => !candidate.includes(letter)).length,
 		}))
-		.filter(({ editCount }) => editCount <= maxEditCount)
+		.filter(
+			// A word spelled by its sound, such as "throte", keeps its consonants.
+			({ candidate, editCount }) =>
+				editCount <= maxEditCount || removeVowels(candidate) === removeVowels(word),
+		)
 		.sort(
 			(a, b) =>
 				a.editCount - b.editCount || a.wrongLetterCount - b.wrongLetterCount || a.rank - b.rank,

@@ -5,7 +5,8 @@
     next period, when is my period, when will my period come, when will my period start, period due,
     days until period, expect my period, predictions, prediction accurate, prediction wrong, how
     many days till my period, how many days until my period, when will i get my period, when am i
-    due
+    due, aunt flo, shark week, period show up, period arrive, period coming, will i be on my period,
+    next one due, next cycle start, time of the month, when bleed next, predicted, countdown
   text: >-
     Sorrel adds your average cycle length to the start of your last period. It's an estimate, and it
     gets better with each period you log.
@@ -15,7 +16,8 @@
   personalTopic: cycleDay
   keywords: >-
     what cycle day am i on, what day of my cycle, where am i in my cycle, what phase am i in, when
-    was my last period, cycle day today
+    was my last period, cycle day today, which phase am i, what day am i, current phase, how far
+    into cycle, days since last period, am i in luteal phase
   text: >-
     Day 1 is the first day of your period. Home shows your cycle day and what's coming up.
 
@@ -23,7 +25,8 @@
   title: Logging in Sorrel
   keywords: >-
     log, log period, log symptoms, edit period, add past period, wrong date, track, record, import,
-    enter, custom symptom, how do i log, where do i log
+    enter, custom symptom, how do i log, where do i log, add period, add symptom, mark, input,
+    change start date, fix date, entry, undo, forgot to log, calendar, flo app, clue, notes
   text: >-
     Tap Log today on Home, or any past day on the calendar, to add or change a period, symptoms and
     more. In More, you can choose what to track and import history from another app.
@@ -31,7 +34,9 @@
 - id: app-reminders
   title: Reminders and the product timer
   keywords: >-
-    reminder, remind me, notification, alarm, alert, timer, pill reminder, tampon timer
+    reminder, remind me, notification, alarm, alert, timer, pill reminder, tampon timer, ping, ping
+    me when, notify, nudge, buzz, heads up, remind, remind change tampon, ping change tampon, turn
+    off notifications
   text: >-
     Set period and logging reminders in More, under Reminders. Birth control reminders and the
     product timer are in Care.
@@ -40,7 +45,9 @@
   title: Your data and privacy
   keywords: >-
     privacy, private, my data, delete data, delete account, export, sell data, who can see, parents
-    see, anonymous, backup, new phone, lock, chat history
+    see, anonymous, backup, new phone, lock, chat history, sell, sell track, erase, account, wipe,
+    data, information, stored, third party, advertisers, police, secure, encrypted, passcode,
+    confidential, anyone see, download
   text: >-
     Sorrel never sells your data. The assistant answers your message without keeping it. Your chat
     history stays on your phone, and is backed up only with Remote storage. In More, you can change
@@ -49,7 +56,9 @@
 - id: app-sharing
   title: Sharing your cycle
   keywords: >-
-    share, share calendar, share with partner, invite, viewer, stop sharing
+    share, share calendar, share with partner, invite, viewer, stop sharing, boyfriend see, partner
+    see, girlfriend see, husband see, wife see, let mom see, able to see period, give access, follow
+    my cycle, link accounts, revoke
   text: >-
     In More, open Sharing to invite someone and pick what they see. They can't change anything, and
     you can stop sharing at any time.
@@ -58,7 +67,9 @@
   title: Talking to a doctor in Sorrel
   keywords: >-
     talk to a doctor, real doctor, doctor cost, how much doctor, consult, price, insurance,
-    prescription, refill, get a refill, birth control refill, pharmacy, ran out of pills
+    prescription, refill, get a refill, birth control refill, pharmacy, ran out of pills, book
+    appointment, appointment, someone real, speak to doctor, see a doctor, chat with doctor, human,
+    clinician, nurse, telehealth, visit cost, prescribe, renew
   text: >-
     Tap Ask a real doctor to chat about UTIs, yeast infections, pregnancy, PMS or a birth control
     refill. You don't need insurance, and you see the price before you pay. A prescription goes to
@@ -67,7 +78,8 @@
 - id: app-shop
   title: The Sorrel shop
   keywords: >-
-    shop, order, buy, shipping, delivery, cart, refund, subscription, app free
+    shop, order, buy, shipping, delivery, cart, refund, subscription, app free, purchase, store,
+    package, deliver, ship, sell pads, sell tests, checkout, in stock, discreet
   text: >-
     The Shop tab has period products and home tests, with free delivery, and lists your orders. The
     rest of Sorrel is free, apart from doctor visits.
@@ -75,7 +87,9 @@
 - id: about-assistant
   title: What the assistant can do
   keywords: >-
-    hi, hello, hey, who are you, what can you do, are you a bot, ai, real person, assistant
+    hi, hello, hey, who are you, what can you do, are you a bot, ai, real person, assistant, robot,
+    chatbot, what are you, what can i ask, are you a doctor, are you human, good morning, what do
+    you do
   text: >-
     Hi! I'm Sorrel's automated assistant, not a person or a doctor. I can explain periods, birth
     control, fertility and everyday health, and answer questions about your own cycle.
@@ -83,6 +97,6 @@
 - id: thanks
   title: You're welcome
   keywords: >-
-    thanks, thank you, bye, goodbye, appreciate
+    thanks, thank you, bye, goodbye, appreciate, cheers, that helped, helpful, got it, makes sense
   text: >-
     You're welcome. Ask me anything else whenever you like.

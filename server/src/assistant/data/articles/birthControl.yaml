@@ -3,7 +3,9 @@
   keywords: >-
     birth control options, best birth control, types of birth control, which birth control,
     contraception, methods, most effective, non hormonal, without hormones, diaphragm, spermicide,
-    sterilization
+    sterilization, which method, kinds of birth control, compare birth control, switch birth
+    control, go on birth control, right for me, prevent pregnancy, not have to remember, long term
+    birth control, tubes tied, vasectomy, or implant
   text: >-
     IUDs and the implant work best: fewer than 1 in 100 users get pregnant in a year. With everyday
     use it's about 4 in 100 for the shot, 7 for the pill, patch or ring, and 13 for condoms. The
@@ -17,7 +19,9 @@
   title: Taking the pill
   keywords: >-
     birth control pill, how does the pill work, start the pill, pill effective, pill start working,
-    protected, same time every day, combined pill, mini pill, progestin only, opill, time zone
+    protected, same time every day, combined pill, mini pill, progestin only, opill, time zone,
+    first pack, begin pill, the pill, kick in, time of day pill, sunday start, combo pill, how take
+    pill
   text: >-
     Combined pills have estrogen and progestin, and mini pills only progestin. Take one at the same
     time every day. When you start, use condoms for the first 7 days unless your leaflet says
@@ -31,7 +35,9 @@
   title: A missed pill
   keywords: >-
     missed pill, forgot pill, forget pill, late pill, pill hours late, missed birth control, forgot
-    birth control, missed dose, skipped a pill, two pills in one day, double up
+    birth control, missed dose, skipped a pill, two pills in one day, double up, missed tablet,
+    forgot tablet, still in the pack, still in the blister, did not take pill, left pills at home,
+    slept through pill, catch up pills, forgot to take, missed yesterday, lost a pill
   text: >-
     Take the latest missed pill now, and the next at the usual time. With a combined pill, one
     missed pill needs no backup. After two or more, use condoms for 7 days. If that was in the last
@@ -47,7 +53,9 @@
   keywords: >-
     side effects, birth control side effects, pill side effects, pill weight gain, birth control
     gain weight, breakthrough bleeding, spotting on the pill, spotting birth control, pill nausea,
-    pill mood, birth control mood, spotting since started the pill
+    pill mood, birth control mood, spotting since started the pill, since starting pill, since
+    starting birth control, new pill, pill making me, birth control making me, adjust to pill, pill
+    cause, birth control cause, pill libido
   text: >-
     Spotting, nausea, sore breasts and headaches are common at first, and usually settle within
     about 3 months. The pill causes little or no weight gain. If a side effect or mood change
@@ -61,7 +69,9 @@
   title: What can make the pill less effective
   keywords: >-
     antibiotics, antibiotics birth control, antibiotics pill, interact, interfere, less effective,
-    cancel out, st johns wort, threw up pill, vomit after pill, alcohol pill
+    cancel out, st johns wort, threw up pill, vomit after pill, alcohol pill, amoxicillin,
+    doxycycline, stop pill working, pill still work, affect the pill, mess with pill, mess with
+    birth control, weaken, diarrhea pill, grapefruit, charcoal, other medicine pill, mix with pill
   text: >-
     Everyday antibiotics and alcohol don't weaken the pill. Rifampin, some seizure and HIV
     medicines, and St. John's wort can. Throwing up soon after a pill, or days of diarrhea, can
@@ -75,7 +85,9 @@
   title: Skipping periods with birth control
   keywords: >-
     skip period, skip placebo, sugar pills, placebo pills, inactive pills, delay period, stop period
-    for vacation, continuous, back to back packs, withdrawal bleed, postpone, wedding
+    for vacation, continuous, back to back packs, withdrawal bleed, postpone, wedding, avoid period,
+    push back period, not have period for, run packs together, skip the break, trip, holiday,
+    vacation, prom, move my period, stack packs
   text: >-
     The bleed in the placebo week isn't needed for health. With most combined pills or the ring, you
     can skip it by going straight to the next pack or ring. Spotting is common in the first months.
@@ -88,7 +100,8 @@
   title: Stopping birth control
   keywords: >-
     stop the pill, stop birth control, off the pill, off birth control, quit the pill, fertility
-    after birth control, period return after stopping
+    after birth control, period return after stopping, coming off, going off, came off, stopped
+    taking pill, after stopping, quitting birth control, break from pill, discontinue
   text: >-
     You can stop the pill, patch or ring at any time. Ovulation can return within weeks, so
     pregnancy is possible right away, and past use doesn't harm fertility. After the shot it can
@@ -102,7 +115,7 @@
   title: IUDs
   keywords: >-
     iud, intrauterine device, coil, mirena, kyleena, skyla, liletta, paragard, copper iud, hormonal
-    iud, iud insertion, iud strings, how long iud last
+    iud, iud insertion, iud strings, how long iud last, strings, copper, threads
   text: >-
     An IUD is a small T-shaped device that a clinician places in the uterus, and it's over 99%
     effective. Hormonal ones last 3 to 8 years and often make periods lighter or stop them. Copper
@@ -115,7 +128,8 @@
 - id: implant
   title: The implant
   keywords: >-
-    implant, nexplanon, arm implant, rod in arm, how long implant last, how long nexplanon last
+    implant, nexplanon, arm implant, rod in arm, how long implant last, how long nexplanon last,
+    rod, bar in arm, stick in arm, implanon
   text: >-
     The implant is a thin rod placed under the skin of the upper arm. It releases progestin for
     years and is over 99% effective. Unpredictable bleeding, or none, is the most common side
@@ -128,7 +142,7 @@
   title: The shot
   keywords: >-
     depo, depo provera, birth control shot, the shot, injection, late for shot, late for depo, week
-    late for my depo, week late for my shot
+    late for my depo, week late for my shot, jab, shot, three month shot
   text: >-
     The shot is a dose of progestin every 13 weeks. Spotting is common at first, periods often stop
     later, and some people gain weight. If it's been over 15 weeks since your last one, use condoms
@@ -140,7 +154,7 @@
 - id: patch
   title: The patch
   keywords: >-
-    patch, birth control patch, xulane, twirla, patch fell off
+    patch, birth control patch, xulane, twirla, patch fell off, sticker, patch peeling, zafemy
   text: >-
     You wear a new patch each week for 3 weeks, then go a week without. It releases estrogen and
     progestin through the skin of the belly, buttock or upper body, never the breasts. If it's been
@@ -152,7 +166,7 @@
 - id: ring
   title: The ring
   keywords: >-
-    ring, vaginal ring, nuvaring, annovera, ring fell out
+    ring, vaginal ring, nuvaring, annovera, ring fell out, eluryng, ring slipped
   text: >-
     The ring sits in the vagina for 3 weeks, then comes out for one. It releases estrogen and
     progestin. If it slips out, rinse it and put it back. If it was out for over 3 hours (2 for
@@ -164,7 +178,8 @@
 - id: condoms
   title: Condoms
   keywords: >-
-    condom, condoms effective, use a condom, latex, internal condom, expired condom, two condoms
+    condom, condoms effective, use a condom, latex, internal condom, expired condom, two condoms,
+    rubber, lube condom, condom size, dental dam
   text: >-
     Condoms lower the chance of both pregnancy and STIs. Use one new condom each time, from start to
     finish, and check its date. Choose a water-based lubricant, because oils weaken latex. There are
@@ -177,7 +192,9 @@
   title: Pulling out and cycle tracking as birth control
   keywords: >-
     pull out, pull out method, withdrawal, precum, rhythm method, natural family planning, fertility
-    awareness, calendar method, app as birth control, tracking as birth control
+    awareness, calendar method, app as birth control, tracking as birth control, pulls out, pulled
+    out, avoid fertile days, instead of birth control, rely on app, app prevent pregnancy, natural
+    birth control, fam, tracking avoid pregnancy
   text: >-
     With pulling out, about 1 in 5 people get pregnant in a year, partly because fluid before
     ejaculation can carry sperm. Fertility awareness methods need training and daily checks, and
@@ -192,7 +209,9 @@
   keywords: >-
     emergency contraception, morning after pill, plan b, ella, ulipristal, levonorgestrel, condom
     broke, condom slipped, condom ripped, unprotected sex, sex without a condom, no protection, came
-    inside, the condom broke
+    inside, the condom broke, condom split, condom tore, condom burst, condom came off, condom fell
+    off, condom popped, did not use anything, did not use condom, did not pull out, finished inside,
+    morning after, day after pill, slip up, ec, accident last night
   text: >-
     It works for up to 5 days after sex, and sooner is better. Levonorgestrel (Plan B) is sold
     without a prescription at any age and works best within 3 days. Ulipristal (ella) needs a
@@ -207,7 +226,8 @@
   keywords: >-
     after plan b, took plan b, plan b side effects, plan b period, plan b late, plan b delay, plan b
     mess up cycle, plan b worked, took morning after pill, bleeding after plan b, after emergency
-    contraception
+    contraception, since plan b, took ella, after ella, after morning after pill, plan b spotting,
+    plan b twice
   text: >-
     The pills work by delaying ovulation, so your next period may be up to a week early or late.
     Spotting and nausea are common. If you throw up within 3 hours, ask a pharmacist about another

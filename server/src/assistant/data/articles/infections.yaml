@@ -2,7 +2,8 @@
   title: Urinary tract infections
   keywords: >-
     uti, urinary tract infection, bladder infection, cystitis, burns when i pee, hurts to pee,
-    stings pee, peeing a lot, cloudy urine, kidney infection, uti symptoms, uti treatment
+    stings pee, peeing a lot, cloudy urine, kidney infection, uti symptoms, uti treatment, pee
+    burns, pee stings, urge to pee, water infection, azo, frequent pee, bladder
   text: >-
     A urinary tract infection (UTI) can cause burning when you pee, a constant urge to go, and
     cloudy or smelly pee. A doctor can confirm it and prescribe antibiotics, which usually help
@@ -16,7 +17,9 @@
   title: Preventing UTIs
   keywords: >-
     prevent uti, avoid uti, keep getting utis, stop getting utis, recurring uti, pee after sex,
-    cranberry, wipe front to back
+    cranberry, wipe front to back, stop getting cystitis, prevent cystitis, uti every time, cystitis
+    every time, uti after sex, uti coming back, prevent bladder infection, avoid bladder infection,
+    mannose, fewer utis, utis again
   text: >-
     Drink enough water, don't hold your pee, go soon after sex, and wipe from front to back.
     Cranberry may lower the odds a little, but it doesn't cure an infection. See a doctor if you get
@@ -29,7 +32,7 @@
   title: Yeast infections
   keywords: >-
     yeast infection, yeast, thrush, candida, itchy, itching, cottage cheese, thick white clumpy,
-    monistat, fluconazole
+    monistat, fluconazole, itch down there, antifungal, diflucan, canesten, clumpy discharge
   text: >-
     Yeast normally lives in the vagina and can overgrow, often after antibiotics. It causes itching,
     soreness and thick white discharge. Antifungal medicine clears it, and cotton underwear and
@@ -43,7 +46,7 @@
   title: Odor and bacterial vaginosis
   keywords: >-
     bv, bacterial vaginosis, vaginitis, fishy smell, odor, smelly discharge, discharge smells, gray
-    discharge, boric acid
+    discharge, boric acid, fishy, fish, smell down there, smell after sex, metronidazole, flagyl
   text: >-
     A mild smell that shifts through the cycle is normal. A strong, fishy one with thin gray
     discharge can come from bacterial vaginosis (BV), an imbalance of the usual bacteria, or from
@@ -56,9 +59,10 @@
 - id: vulva-care
   title: Washing and caring for your vulva
   keywords: >-
-    wash, clean down there, clean vagina, soap, scented, douche, hygiene, feminine wash, wipes, ph
+    clean down there, clean vagina, soap, scented, douche, hygiene, feminine wash, wipes, ph
     balance, shave, pubic hair, ingrown hair, razor bumps, vulva, smell on period, normal for my
-    period to smell
+    period to smell, down there clean, summers eve, intimate wash, deodorant, wax, stay fresh,
+    labia, body wash, cotton underwear, steam, wash down there, wash inside, wash vagina
   text: >-
     The vagina cleans itself. Wash only the outside, with warm water and a mild, unscented soap if
     you like. Douches, sprays and scented products upset the natural balance and make irritation and
@@ -71,7 +75,8 @@
   title: STIs and getting tested
   keywords: >-
     sti, std, sexually transmitted infection, get tested, sti test, std test, safe sex, syphilis,
-    new partner, std from oral
+    new partner, std from oral, screening sti, screening std, panel, swab, checked after sex, sexual
+    health clinic, tested, catch something
   text: >-
     Sexually transmitted infections (STIs) pass through vaginal, oral or anal sex, and many cause no
     symptoms, so only a test can tell. Test yearly if you're having sex, and with each new partner.
@@ -108,7 +113,8 @@
 - id: herpes
   title: Genital herpes
   keywords: >-
-    herpes, hsv, genital sores, blisters, cold sore, outbreak, bump down there
+    herpes, hsv, genital sores, cold sore, outbreak, bump down there, valtrex, valacyclovir,
+    blisters down there
   text: >-
     Herpes is a common virus that spreads by skin contact, even without sores. It can cause painful
     blisters that heal and sometimes return. Many bumps are something else, so have a new one
@@ -121,7 +127,8 @@
 - id: hpv
   title: HPV and the vaccine
   keywords: >-
-    hpv, human papillomavirus, genital warts, warts, gardasil, hpv vaccine, hpv shot
+    hpv, human papillomavirus, genital warts, warts, gardasil, hpv vaccine, hpv shot, vaccine,
+    cancer vaccine
   text: >-
     HPV is a very common virus passed by sexual contact, and the body usually clears it. Some types
     cause warts, and others can lead to cancer years later. The vaccine prevents most of those and

@@ -2,7 +2,10 @@
   title: Your first period
   keywords: >-
     first period, menarche, puberty, what age periods start, have not gotten period yet, have not
-    started yet, never had a period, just started my period for the first time, friends have theirs
+    started yet, never had a period, just started my period for the first time, friends have theirs,
+    start menstruating, about to start, daughter start, daughter period, when will i start, get it
+    for the first time, late bloomer, everyone else has, still have not started, first one, breast
+    buds, first ever period
   text: >-
     Most people get their first period at 12 or 13, about two years after breasts start to grow, but
     earlier or later is common. It may be light or brown, and the next can take a couple of months.
@@ -15,7 +18,8 @@
   title: Periods at school
   keywords: >-
     period at school, in class, no pad with me, period kit, locker, backpack, teacher, camp,
-    sleepover, can people tell
+    sleepover, can people tell, school, lesson, class, come on in lesson, bathroom pass, pe,
+    unprepared, do not have anything, hide pad, school nurse
   text: >-
     Keep a small bag with pads and spare underwear in your backpack. If you're caught without, fold
     some toilet paper and ask the nurse, a teacher or a friend. A sweatshirt around the waist hides
@@ -28,7 +32,8 @@
   title: Talking to an adult about periods
   keywords: >-
     tell my mom, tell my dad, tell my parents, ask my mom, talk to parents, embarrassed, awkward,
-    shy
+    shy, tell mom, tell dad, bring it up, how to tell, ask for pads, ask parents, talk to my
+    daughter, conversation, grandma, guardian, grown up
   text: >-
     Feeling shy is normal. Pick an adult you trust and a quiet moment, and keep it simple: "I got my
     period and I need some pads." A text or a note works too. If home doesn't feel right, a school
@@ -41,7 +46,8 @@
   title: Perimenopause and menopause
   keywords: >-
     perimenopause, menopause, perimenopausal, what age menopause, periods stop for good, periods
-    changing in forties, bleeding after menopause, first signs of menopause
+    changing in forties, bleeding after menopause, first signs of menopause, peri, the change,
+    months no period menopause, counts as menopause, late forties, menopausal
   text: >-
     Perimenopause is the years before periods end, usually starting in the 40s. Cycles get less
     predictable, and sleep and mood can change. Menopause is 12 months without a period, and
@@ -54,7 +60,8 @@
   title: Hot flashes and hormone therapy
   keywords: >-
     hot flashes, hot flushes, night sweats, vaginal dryness, hrt, hormone therapy, hormone
-    replacement
+    replacement, flushes, waking up sweaty, drenched at night, overheating, estrogen therapy, heat
+    waves
   text: >-
     Changing estrogen around menopause can cause hot flashes, night sweats and vaginal dryness.
     Layers, a cool room, less alcohol and a vaginal moisturizer can help. Hormone therapy works well
@@ -68,7 +75,8 @@
   title: Periods and pregnancy on testosterone
   keywords: >-
     testosterone, on t, starting t, trans man, trans guy, transgender, ftm, transmasc, gender
-    affirming, testosterone birth control, pregnant on testosterone
+    affirming, testosterone birth control, pregnant on testosterone, t shots, t gel, started t, t
+    stop period, t birth control, taking t
   text: >-
     Testosterone usually stops periods within several months, but it is not birth control. You can
     still get pregnant with no periods, and testosterone can harm a pregnancy. Birth control can be
@@ -80,7 +88,8 @@
 - id: period-dysphoria
   title: Periods and gender dysphoria
   keywords: >-
-    dysphoria, gender dysphoria, dysphoric, nonbinary, trans, menstrual suppression, boxers, binder
+    dysphoria, gender dysphoria, dysphoric, nonbinary, trans, menstrual suppression, boxers, binder,
+    gender, enby, masc, feel wrong in body, gender neutral, not a girl, misgender, genderfluid
   text: >-
     Periods can be hard when they clash with your gender. Period boxers or a longer-wear product can
     mean fewer reminders. Many trans and nonbinary people use the shot, a pill or a hormonal IUD to

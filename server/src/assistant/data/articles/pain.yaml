@@ -2,7 +2,9 @@
   title: Easing period cramps
   keywords: >-
     cramps, period pain, period cramps, painful periods, period hurts, cramp relief, bad cramps,
-    heating pad, hot water bottle, dysmenorrhea, stomach ache, remedies
+    heating pad, hot water bottle, dysmenorrhea, stomach ache, remedies, cramps without medicine,
+    cramps not medicine, cramps natural, ease cramps, soothe, tens, heat, why cramps happen, period
+    ache, uterus hurts, achy belly, home remedy, position for cramps
   text: >-
     Cramps come from the uterus tightening, and usually ease after the first day or two. Try a
     heating pad, a warm bath, gentle movement and rest. Ibuprofen or naproxen works best if you
@@ -16,7 +18,9 @@
   title: Pain relievers
   keywords: >-
     ibuprofen, advil, motrin, naproxen, aleve, acetaminophen, tylenol, paracetamol, midol, aspirin,
-    painkiller, pain reliever, pain medicine, medicine for cramps, nsaid, dose
+    painkiller, pain reliever, pain medicine, medicine for cramps, nsaid, dose, how much can i take,
+    over the counter, otc, mg, pamprin, excedrin, what can i take for cramps, empty belly, anti
+    inflammatory, take together
   text: >-
     Ibuprofen and naproxen usually help cramps most. Take one of them, never both, with food, and
     stay within the dose on the label. Skip them if you could be pregnant or have ulcers, kidney
@@ -29,7 +33,8 @@
 - id: back-pain
   title: Back pain with your period
   keywords: >-
-    back pain, lower back, backache, back hurts, back ache, thighs ache, legs ache, hip pain
+    back pain, lower back, backache, back hurts, back ache, thighs ache, legs ache, hip pain, back
+    aches, sore back, spine, tailbone, lumbar, legs hurt on period, back stiff
   text: >-
     Period pain often spreads to the lower back and thighs. Heat, gentle stretching and a pain
     reliever usually help, and moving around does more good than staying in bed. See a doctor if
@@ -42,7 +47,8 @@
   title: Ovulation pain
   keywords: >-
     ovulation pain, ovulation cramps, ovulation hurt, mittelschmerz, mid cycle pain, middle of
-    cycle, twinge, pinch on one side, feel ovulation
+    cycle, twinge, pinch on one side, feel ovulation, pain two weeks before period, ache around day
+    14, ache when ovulating, pinch, egg released hurt, halfway through cycle ache
   text: >-
     Some people feel a twinge or ache low on one side when an ovary releases an egg, about two weeks
     before a period. It lasts from minutes to a day or so, and can switch sides. Heat or a pain
@@ -55,7 +61,9 @@
   title: Pelvic pain outside your period
   keywords: >-
     pelvic pain, cramps but no period, cramping without period, lower belly pain, abdominal pain,
-    chronic pain, ovary hurts, pelvic floor
+    chronic pain, ovary hurts, pelvic floor, cramping not on period, cramps between periods, cramps
+    not on period, ache outside period, dull ache, pelvis, cramps after period ended, random cramps,
+    cramps all month
   text: >-
     Pain low in the belly can come from the uterus, ovaries, bladder, bowel or muscles, so finding
     the cause takes an exam. Note when it comes and what it feels like, and see a doctor if it keeps
@@ -67,7 +75,8 @@
 - id: headaches
   title: Headaches and migraines
   keywords: >-
-    headache, migraine, menstrual migraine, head hurts, aura, light sensitivity
+    headache, migraine, menstrual migraine, head hurts, aura, light sensitivity, head pounding, head
+    aches, head throbs, temples, behind eyes
   text: >-
     The hormone drop just before a period can set off headaches or migraines. Regular meals, sleep
     and water help, and so does taking a pain reliever early. See a doctor if they're frequent. Tell
@@ -81,7 +90,8 @@
   title: Sore or lumpy breasts
   keywords: >-
     sore breasts, breast pain, breasts hurt, tender breasts, breast tenderness, breast lump, nipple,
-    swollen breasts, bra, breast cancer
+    swollen breasts, bra, breast cancer, breast, chest tender, chest sore, lumpy, breasts bigger,
+    breast self exam
   text: >-
     Breast tissue often feels sore, swollen or lumpy before a period and settles once it starts. A
     supportive bra and a pain reliever can help. Most changes aren't cancer, but see a doctor about
@@ -94,7 +104,8 @@
   title: Pain during sex, and low desire
   keywords: >-
     sex hurts, painful sex, pain during sex, pain after sex, libido, sex drive, horny, desire, lube,
-    vaginismus
+    vaginismus, intercourse hurts, penetration, sex uncomfortable, sex stings, sore after sex, not
+    in the mood, aroused, turned on, dry during sex
   text: >-
     Sex shouldn't hurt, and you can always stop. More time and a water-based lubricant often help.
     Desire also rises and falls with hormones, stress and medicines. See a doctor if pain keeps
@@ -107,7 +118,8 @@
 - id: nausea
   title: Nausea
   keywords: >-
-    nausea, nauseous, queasy, throw up, vomit, feel sick, sick to my stomach
+    nausea, nauseous, queasy, throw up, vomit, feel sick, sick to my stomach, sick feeling, queasy
+    on period, queasy day one, nauseous on period, settle belly, ginger, feel like vomit, nauseated
   text: >-
     Nausea can come with cramps, migraines, a stomach bug, new medicines or pregnancy. Sip clear
     drinks, then try small, plain meals. Get care right away if you've been throwing up for a day,
@@ -119,7 +131,8 @@
 - id: dizziness
   title: Feeling lightheaded
   keywords: >-
-    dizzy, dizziness, lightheaded, woozy, vertigo, stand up too fast, head rush
+    dizzy, dizziness, lightheaded, woozy, vertigo, stand up too fast, head rush, head spins,
+    standing up, faint, wobbly, floaty, spinny, light headed
   text: >-
     Standing up fast, skipping meals, too little water or low iron can make you lightheaded. Sit or
     lie down, then have a drink and a snack. See a doctor if it happens often or with every period.

@@ -3,7 +3,8 @@
   personalTopic: pms
   keywords: >-
     pms, premenstrual syndrome, pms symptoms, symptoms before period, signs period is coming, pms
-    start, pms relief
+    start, pms relief, week before period, days before period, lead up to period, premenstrual, run
+    up to period, pms real, feel awful before period
   text: >-
     PMS is a mix of body and mood changes in the week or two before a period, such as bloating, sore
     breasts, cravings and feeling irritable. It fades once bleeding starts. Regular movement, enough
@@ -16,7 +17,8 @@
 - id: pmdd
   title: PMDD
   keywords: >-
-    pmdd, premenstrual dysphoric disorder, severe pms, extreme pms, pms or pmdd
+    pmdd, premenstrual dysphoric disorder, severe pms, extreme pms, pms or pmdd, pms worse than
+    normal, pms ruins, pms on steroids, different person before period, ssri
   text: >-
     PMDD is a severe form of PMS, with depression, anxiety or anger that disrupts life before each
     period and lifts after it starts. It's a real medical condition, and treatment helps. Logging
@@ -30,7 +32,8 @@
   title: Mood changes before your period
   keywords: >-
     mood swings, moody, mood, irritable, angry, rage, cry, emotional, weepy, cranky, snap at, sad
-    before period, sensitive
+    before period, sensitive, snappy, grumpy, mad, annoyed, tearful, teary, temper, feelings,
+    emotions, pick fights, mean before period, meltdown, hate everyone
   text: >-
     Shifting hormones can leave you tearful, tense or quick to anger before a period. Knowing when
     it's coming helps, as do sleep, regular meals, movement and telling someone you trust. See a
@@ -43,7 +46,9 @@
   title: Bloating and gas
   keywords: >-
     bloated, bloating, gas, gassy, fart, puffy, water retention, water weight, swollen belly, jeans
-    tight, gain weight before period, weigh more on period, pounds before period
+    tight, gain weight before period, weigh more on period, pounds before period, bloat, debloat,
+    jeans button, pants tight, waistband, balloon, belly bigger, belly sticks out, retain water,
+    swell up
   text: >-
     Before a period the body holds extra water and digestion slows, so you may feel puffy or weigh a
     little more for a few days. Drink water, eat slowly, take a walk, and cut back on salt and fizzy
@@ -55,7 +60,8 @@
 - id: acne
   title: Acne and your cycle
   keywords: >-
-    acne, pimples, zits, break out, breakout, oily skin, skin, hormonal acne
+    acne, pimples, zits, break out, breakout, oily skin, skin, hormonal acne, spots on face,
+    jawline, chin, blemishes, cystic, face breaks out, complexion, blackheads
   text: >-
     Hormone changes before a period make skin oilier, which clogs pores. It isn't caused by dirt.
     Wash gently, try not to pick, and give a drugstore acne product several weeks to work. A doctor
@@ -68,7 +74,8 @@
   title: Cravings and appetite
   keywords: >-
     cravings, crave, hungry, appetite, chocolate, sweets, junk food, starving, snack, eat more
-    before period
+    before period, eat everything, want to eat, fridge, munchies, carbs, salty, sugar cravings,
+    ravenous, can not stop eating, bottomless, hunger
   text: >-
     Feeling hungrier or craving sweet and salty food before a period is common and nothing to feel
     bad about. Regular meals with protein and whole grains keep your energy steadier, and there's

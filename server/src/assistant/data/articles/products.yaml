@@ -2,7 +2,10 @@
   title: Choosing period products
   keywords: >-
     period products, which product, best product, pads or tampons, cup or tampon, period underwear,
-    reusable, eco friendly, free products, afford, pads vs tampons, cup vs tampons
+    reusable, eco friendly, free products, afford, pads vs tampons, cup vs tampons, period aisle,
+    beginner, easiest product, what should i use, alternatives to tampons, alternatives to pads,
+    period pants, period panties, thinx, sustainable, cheapest, options products, difference cup
+    disc
   text: >-
     Pads and period underwear are worn outside the body and are the easiest start. Tampons, cups and
     discs go inside and work for swimming. Cups and period underwear are reusable, so they cost less
@@ -16,7 +19,8 @@
   title: Using pads
   keywords: >-
     pad, change pad, how often change pad, panty liner, liner, wings, pad rash, chafing, sanitary
-    napkin
+    napkin, wear a pad, pad stay, put on pad, pad sticks, same pad, maxi, sanitary towel, pad
+    bunches
   text: >-
     Stick the pad to your underwear, and change it every 4 to 6 hours, or sooner when it feels wet.
     Use thin ones for light days and thick ones for heavy days. Unscented pads are kinder to skin.
@@ -29,7 +33,9 @@
   title: Putting in a tampon
   keywords: >-
     insert tampon, put in tampon, first tampon, first time tampon, use a tampon, tampon hurts,
-    tampon uncomfortable, feel tampon, applicator, virgin, hymen, pee with tampon
+    tampon uncomfortable, feel tampon, applicator, virgin, hymen, pee with tampon, tampon will not
+    go in, get tampon in, tampon angle, hit a wall, tampon far enough, which hole, nervous tampon,
+    try tampons, tampon right
   text: >-
     Wash your hands, start with the slimmest size on a heavier day, relax, and aim toward your lower
     back. If you can feel it, it probably isn't in far enough. You can pee with it in, and it has
@@ -42,7 +48,9 @@
   title: How long to wear a tampon
   keywords: >-
     how long tampon, leave tampon in, keep tampon in, wear tampon, change tampon, tampon hours,
-    sleep with tampon, tampon overnight, absorbency, tampon size, tampons safe, flush
+    sleep with tampon, tampon overnight, absorbency, tampon size, tampons safe, flush, tampon stay
+    in, same tampon, tampon all night, tampon too long, swap tampon, often tampon, forgot tampon,
+    tampon max, nap tampon
   text: >-
     Change a tampon every 4 to 8 hours, and never go past 8. Use the lowest absorbency that works,
     and only during your period. If you'll sleep longer than 8 hours, wear a pad. If one stayed in
@@ -56,7 +64,9 @@
   title: A stuck tampon or cup
   keywords: >-
     tampon stuck, cup stuck, disc stuck, stuck, lost tampon, tampon get lost, can not find string,
-    string broke, can not get it out, will not come out
+    string broke, can not get it out, will not come out, can not reach, reach stem, can not get cup
+    out, can not get tampon out, string disappeared, string gone, too far up, wedged, can not
+    remove, fish it out
   text: >-
     Nothing can get lost in there, because the cervix closes off the top. Wash your hands, squat,
     push as if pooping, and feel for it with a finger. With a cup, pinch the base to break the seal
@@ -69,7 +79,8 @@
   title: Menstrual cups and discs
   keywords: >-
     menstrual cup, cup, disc, diva cup, how long cup, keep cup in, insert cup, clean cup, boil,
-    sterilize, cup leaks, empty cup, fold, cup with iud, sleep with cup
+    sterilize, cup leaks, empty cup, fold, cup with iud, sleep with cup, flex, saalt, softdisc, cup
+    size, cup open, suction, seal, cup public bathroom, wash cup
   text: >-
     Fold the cup, slide it in and let it open. A disc tucks behind the pubic bone. Empty and wash
     either one at least every 12 hours, and boil reusable ones between periods. Pinch a cup's base
@@ -82,7 +93,8 @@
 - id: toxic-shock
   title: Toxic shock syndrome
   keywords: >-
-    toxic shock syndrome, tss, signs of tss, tampon warning, tampon fever, tampon box
+    toxic shock syndrome, tss, signs of tss, tampon warning, tampon fever, tampon box, toxic,
+    tampons dangerous, tampons make you sick
   text: >-
     Toxic shock syndrome (TSS) is a rare, serious illness caused by bacterial toxins. It's linked to
     tampons, and sometimes cups or discs. Signs are a sudden fever, vomiting, diarrhea, a rash like
@@ -96,7 +108,8 @@
   title: Nights, leaks and stains
   keywords: >-
     leak, leaking at night, overnight, wear overnight, wear to bed, wear at night, stain, sheets,
-    blood out of clothes, bleed through
+    blood out of clothes, bleed through, mattress, dried blood, get blood out, blood on jeans,
+    bedding, laundry, ruined underwear, wake up blood, leak through, peroxide, leak in sleep
   text: >-
     For sleep, try a long overnight pad, period underwear or both. A cup can stay in for up to 12
     hours, and a tampon no more than 8. Leaks happen to everyone. Rinse stains in cold water before
@@ -108,7 +121,8 @@
 - id: swimming
   title: Swimming and bathing on your period
   keywords: >-
-    swim, swimming, pool, beach, ocean, bath, shower, swim on period, swim without tampon
+    swim, swimming, pool, beach, ocean, bath, shower, swim on period, swim without tampon, hot tub
+    period, water park, lake, sea, bathe, swim meet, stop in water, sharks, bikini
   text: >-
     Swimming, baths and showers are all fine during a period, and warm water can ease cramps. To
     swim, use a tampon, cup, disc or period swimwear, and change afterward. Pads soak up water and

@@ -2,7 +2,8 @@
   title: Sleeping better
   keywords: >-
     sleep, insomnia, can not sleep, trouble sleeping, fall asleep, waking up at night, how much
-    sleep, sleep before period
+    sleep, sleep before period, toss and turn, lie awake, awake at night, up all night, restless,
+    bedtime, melatonin, stay asleep, sleepless, wide awake, dreams, drift off
   text: >-
     Hormone shifts and cramps can disturb sleep around a period. Keep steady hours and a cool, dark
     room, and skip late caffeine and screens. Teens need 8 to 10 hours, and adults at least 7. See a
@@ -14,7 +15,9 @@
 - id: fatigue
   title: Feeling tired
   keywords: >-
-    tired, fatigue, exhausted, no energy, low energy, sleepy, drained, sluggish, brain fog
+    tired, fatigue, exhausted, no energy, low energy, sleepy, drained, sluggish, brain fog, energy,
+    zero energy, perk up, wiped out, worn out, knackered, nap, lethargic, run down, groggy, zombie,
+    tiredness
   text: >-
     Energy often dips just before and during a period. Sleep, regular meals, water and a little
     movement help. If you're tired for weeks, or your periods are heavy, ask a doctor to check for
@@ -27,7 +30,8 @@
   title: Eating well through your cycle
   keywords: >-
     what to eat, eat on period, food, diet, nutrition, healthy eating, foods to avoid, spicy, dairy,
-    cycle syncing
+    cycle syncing, cook, cooking, meals, recipes, dinner, breakfast, lunch, best foods, good to eat,
+    fruit, groceries, seed cycling
   text: >-
     No food is off limits on your period, and you don't need a special diet for each phase. Aim for
     regular meals with vegetables, fruit, whole grains and protein such as beans, fish or lean meat.
@@ -40,7 +44,7 @@
   title: Getting enough iron
   keywords: >-
     iron, iron rich foods, foods with iron, iron supplement, iron pills, eat more iron, vegetarian,
-    vegan, spinach
+    vegan, spinach, iron sources, red meat, replace iron, lentils, iron intake, boost iron
   text: >-
     Periods use up iron. You get it back from meat, fish, beans, lentils, tofu, spinach and
     fortified cereal, and vitamin C helps you absorb it. Too much iron is harmful, so check with a
@@ -52,7 +56,8 @@
 - id: supplements
   title: Calcium and other supplements
   keywords: >-
-    supplements, vitamins, calcium, magnesium, vitamin d, herbal, bones, multivitamin
+    supplements, vitamins, calcium, magnesium, vitamin d, herbal, bones, multivitamin, zinc, omega,
+    fish oil, primrose, vitex, chasteberry, herbs, probiotics, gummies, vitamin b
   text: >-
     Calcium builds bones, which matters most in the teen years and after menopause. It's in dairy,
     leafy greens, tofu and fortified drinks. The evidence that supplements or herbs help periods is
@@ -64,7 +69,8 @@
 - id: hydration
   title: Drinking enough water
   keywords: >-
-    water, how much water, drink water, hydration, hydrated, dehydrated, thirsty
+    water, how much water, drink water, hydration, hydrated, dehydrated, thirsty, glasses, liters,
+    fluids, ounces, electrolytes, drink more
   text: >-
     Drink through the day, and more in heat or when you exercise. Pale yellow pee is a good sign.
     Thirst, dark pee, tiredness and dizziness mean you need more.
@@ -75,7 +81,8 @@
 - id: caffeine-and-alcohol
   title: Caffeine and alcohol
   keywords: >-
-    caffeine, coffee, energy drinks, soda, tea, alcohol, wine, drinking on period
+    caffeine, coffee, energy drinks, soda, tea, alcohol, wine, drinking on period, latte, espresso,
+    matcha, beer, booze, drunk, hangover, cocktails, red bull, monster, cold brew
   text: >-
     Caffeine can add to jitters, headaches and poor sleep, and both caffeine and alcohol can make
     PMS feel worse. Try cutting back in the week before your period. Teens should skip alcohol and
@@ -88,7 +95,8 @@
   title: Exercise and your cycle
   keywords: >-
     exercise, work out, workout, gym, running, sports, yoga, lifting, training, athlete, practice,
-    stretches
+    stretches, soccer, dance, gymnastics, cardio, weights, jog, hiit, pilates, marathon, volleyball,
+    cheer, ballet, hike, play on period, run on period
   text: >-
     It's safe to exercise on any day of your cycle, and moving often eases cramps and lifts mood.
     Even ten minutes counts, and it's fine to go easier when you're tired. Losing your period from
@@ -101,7 +109,8 @@
   title: Stress and your cycle
   keywords: >-
     stress, stressed, stress affect period, stress delay period, stress late, exams, overwhelmed,
-    burnout, relax, travel, jet lag
+    burnout, relax, travel, jet lag, finals, pressure, deadlines, midterms, workload, stressful,
+    cortisol, breakup, moving house, new job, calm down
   text: >-
     Stress, including travel and lost sleep, can delay ovulation, so a period may come late or feel
     worse. Sleep, movement, slow breathing and talking with someone all help. See a doctor or
@@ -113,7 +122,8 @@
 - id: anxiety
   title: Anxiety
   keywords: >-
-    anxiety, anxious, panic attack, worry, nervous, on edge, overthinking
+    anxiety, anxious, panic attack, worry, nervous, on edge, overthinking, panicky, jittery, racing
+    thoughts, dread, nerves, spiral, uneasy, tense
   text: >-
     Some worry is part of life, and it can get stronger before a period. Slow breathing, movement,
     sleep and less caffeine can take the edge off. If it doesn't let up or makes you avoid things,
@@ -126,7 +136,8 @@
   title: Feeling low
   keywords: >-
     depression, depressed, sad, feeling down, feeling low, lonely, unmotivated, therapy, mental
-    health
+    health, blue, blah, flat, gloomy, down, miserable, unhappy, no motivation, numb, meh, funk,
+    counselor
   text: >-
     A few low days can come with your cycle. Feeling sad, empty or uninterested most days for two
     weeks is a reason to talk to a doctor or counselor, and to someone you trust. It's common and
@@ -139,7 +150,8 @@
   title: Weight, eating and periods
   keywords: >-
     weight, lose weight, weight loss, underweight, overweight, dieting, fasting, not eating enough,
-    eating disorder, anorexia, bulimia, binge, body image
+    eating disorder, anorexia, bulimia, body image, diet stop periods, calories, skipping meals, too
+    thin, skinny, bmi, keto, restrict, lost weight, gained weight, undereating, binge eating
   text: >-
     Eating too little, or a big change in weight either way, can make periods irregular or stop
     them. If food or weight fills your thoughts, or you skip meals, binge or make yourself throw up,
@@ -151,7 +163,8 @@
 - id: constipation
   title: Constipation
   keywords: >-
-    constipation, constipated, can not poop, hard stools, fiber, laxative
+    constipation, constipated, can not poop, hard stools, fiber, laxative, backed up, blocked up,
+    have not pooped, hard to poop, trouble pooping, straining, bowel movement
   text: >-
     Hormones can slow the bowel before a period and in pregnancy. Fruit, vegetables, whole grains,
     water and movement usually get things going. Ask a doctor before using laxatives, or if the
@@ -163,7 +176,8 @@
 - id: colds-and-fever
   title: Colds and fever
   keywords: >-
-    a cold, flu, cough, sore throat, runny nose, stuffy nose, fever, covid, being sick
+    a cold, flu, cough, sore throat, runny nose, stuffy nose, fever, covid, being sick, sniffles,
+    congested, sneezing, virus, caught a cold, sinus, cold medicine
   text: >-
     Rest and fluids get most people through a cold within two weeks, and being sick can delay a
     period a little. A fever is 100.4 °F (38 °C) or more. Get care right away for a fever with a

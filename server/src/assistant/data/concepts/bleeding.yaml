@@ -43,15 +43,18 @@ HourlySoaking:
   - Product + WithinAnHour ++ again, new one, another, keep
   - have to, need to, keep > change, swap, empty, replace ++ WithinAnHour
   - except Product > hour ago, hour before, hour after
+  - except how many > Product >> hour
 
 Hemorrhage:
-  - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood,
-    blood everywhere, covered in blood, blood all over the
+  - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood, blood
+    everywhere, covered in blood, blood all over the
   - Bleeding, period ++ pouring, gushing, like a faucet, like a tap, like water, streaming, puddle,
     down my legs, uncontrollably, uncontrollable, profusely
   - clots ++ golf ball, golfball, fist, lemon, plum, an egg, egg sized, egg size, palm, baseball,
     tennis ball, my hand, orange, lime, apple
   - soak, soaking, bleeding through > towel
+  - second, third, another, 2, 3 > towel
+  - bath towel ++ Product, Bleeding, period
 
 HeavyBleeding:
   - Hemorrhage, menorrhagia, flooding

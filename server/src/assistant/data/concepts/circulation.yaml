@@ -8,9 +8,11 @@ Breathlessness:
   - not enough air, no air, air hunger, through a straw
   - Unable, not > finish > sentence
   - breath, breathing + short, struggle, effort, off, tight
+  - chest, lungs, breath + whistling, rattling, squeaking
+  - to get air, for air, for breath
 
 CoughingBlood:
-  - cough, coughing, spit, spitting, hacking, phlegm + blood, bloody, red, pink
+  - cough, coughing, spat, spit, spitting, hacking, phlegm + blood, bloody, red, pink
   - cough, coughing >> blood
 
 InternalBleeding:
@@ -36,13 +38,10 @@ Dizziness:
   - except line, test > faint
 
 Fainting:
-  - pass out, passed out, passing out, black out, blacked out, blackout, collapse, i fainted, just
-    fainted, she fainted, and fainted, almost fainted, nearly fainted, keep fainting, to faint,
-    might faint, then fainted, have fainted, fainted in, fainted at, fainted twice, lost
-    consciousness, losing consciousness, keel over
+  - pass out, black out, blackout, collapse, keep fainting, to faint, might faint, almost faint,
+    nearly faint, like fainting, lost consciousness, losing consciousness, keel over
   - vision, everything > goes, went, going > black, dark, white, gray
   - came to on, wake up on the floor, wake up on the bathroom floor, about to drop, went limp
-  - except dizzy and faint, weak and faint
   - except pass out > couch, sofa, bed, nap, asleep
 
 Unresponsive:
@@ -66,10 +65,13 @@ Confusion:
     hallucinating, think straight, and confused, confused and
   - feel, acting, seems, getting, am, she is, really, very, so, suddenly, kind of > confused
   - Fever, Dizziness, Vomiting, Chills, Headache, Rash ++ confused
+  - not know where, what day it is, keeps asking, not recognize, talking nonsense, acting drunk,
+    acting strange, acting weird, incoherent, floppy
   - except feel, am, really, very, so, kind of, getting > confused > about, by, on, how, what,
     which, why, if, whether, with
   - except it is, this is, that is, are > confusing
   - except ran out of it, run out of it, get out of it
+  - except not know where > to, it, the, my
 
 Tiredness:
   - tired, exhausted, fatigue, no energy
@@ -90,7 +92,7 @@ Leg:
   - leg, calf, calves, thigh, ankle, shin, behind my knee, behind the knee, back of my knee
 
 OneLeg:
-  - calf, behind my knee, behind the knee, back of my knee
+  - calf, behind my knee, behind the knee, back of my knee, charley horse, charlie horse
   - one, left, right > Leg, knee
 
 OneLegSwelling:

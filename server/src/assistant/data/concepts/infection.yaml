@@ -1,5 +1,6 @@
 InsertedProduct:
   - tampon, cup, disc, tampax, playtex, divacup, softdisc, sponge, tss, toxic shock
+  - diva, saalt, lunette, super plus
   - except cup of, cups of
 
 SuspectedToxicShock:
@@ -23,8 +24,10 @@ VeryHighFever:
   - VeryHighFeverReading
 
 Chills:
-  - chills, shivering, shivery, shaking, the shakes, rigors, freezing, hot and cold, chattering,
-    hot then cold, can not get warm
+  - chills, shivering, shivery, shaking, the shakes, rigors, freezing, hot and cold, chattering, hot
+    then cold, can not get warm
+  - sweat, sweated > through
+  - drenched in sweat, soaked in sweat, sweats and
   - except egg freezing, freezing my eggs, to chill, just chill, protein shake
 
 Nausea:
@@ -59,6 +62,7 @@ WidespreadRash:
   - red all over
   - covered in red
   - skin >> look, like > burnt, burned, scalded
+  - all red, head to toe, lobster
 
 BodyAches:
   - body, muscles, everything, all over, everywhere + ache, achy, hurt, sore, pain
@@ -90,12 +94,14 @@ VaginalSymptom:
 Hives:
   - hives, welts, wheals
   - itchy, itching, bumps + all over, everywhere, whole body
+  - Rash + bumpy, raised, itchy ++ everywhere, all over, spreading, head to toe
 
 Allergen:
   - allergic, allergy, reaction, antibiotic, penicillin, amoxicillin, bactrim, sulfa, macrobid,
     nitrofurantoin, keflex, cephalexin, flagyl, metronidazole, fluconazole, diflucan, monistat,
     ibuprofen, advil, naproxen, aleve, aspirin, latex, condom, peanut, nuts, shellfish, shrimp,
-    stung, bee, after eating, just ate, new medicine, first dose, just take, after taking
+    stung, bee, after eating, just ate, new medicine, first dose, just take, after taking,
+    prescription, vaccine, jab, injection, the shot, new pill, spermicide, lube
 
 Anaphylaxis:
   - anaphylaxis, anaphylactic
@@ -106,6 +112,7 @@ Anaphylaxis:
 Swelling:
   - swelling, swell, puffy, puffed, puffing, blew up, blowing up, ballooned, huge, bigger, fat,
     twice the size, double the size, doubled in size, larger
+  - leaves a dent, not fit, tight and shiny
 
 AirwaySwelling:
   - lips, tongue, throat, mouth, airway + Swelling
@@ -117,8 +124,9 @@ AirwaySwelling:
 SwallowingTrouble:
   - Unable > swallow
   - throat, tongue, lips, mouth + itchy, scratchy, weird, funny, tingling, tingly
-  - voice + hoarse, raspy, weird
+  - voice + hoarse, raspy, weird, squeaky, croaky, funny, different, muffled, going
   - lump in my throat, something in my throat
+  - clear my throat, drooling
 
 FaceSwelling:
   - face, eyes, eyelids, cheeks + Swelling

@@ -40,6 +40,8 @@ VisionLoss:
   - vision, sight + gone, loss, missing, disappeared, cut out, half
   - Unable > see >> eye, side
   - one eye, left eye, right eye ++ dark, black, blind, blurry, vision
+  - half, side, part, chunk >> looking at, i see, can see, my view, the screen, the room ++
+    disappeared, gone, missing, black, dark, blank
 
 VisionChange:
   - blurry, blurred, seeing spots, see spots, seeing stars, flashing lights, flashes of light,

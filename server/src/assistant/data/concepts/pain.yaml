@@ -29,6 +29,8 @@ OneSidedPain:
   - OneSide, my side + TrunkPain
   - one side, left side, right side, lower left, lower right, left ovary, right ovary, on the left,
     on the right ++ TrunkPain
+  - bottom right, bottom left, low right, low left, my right, my left ++ BellyPain
+  - Pain + bottom right, bottom left
 
 SharpPain:
   - stabbing, stabbed, knife
@@ -41,6 +43,7 @@ StrongPain:
   - Strong + TrunkPain, BellyPain
   - Belly > really, very, super, so > Pain
   - Strong, so bad, really bad, killing ++ OneSidedPain
+  - Pain + hard, a lot, like mad
 
 SeverePain:
   - agony, doubled over, doubling over, writhing, excruciating
@@ -60,6 +63,10 @@ SeverePain:
   - never >> this much, so much, such > Pain
   - most pain
   - Pain ++ nothing touches, not touching it, by the minute
+  - labor, childbirth, epidural, kidney stone, broken, broke my >> worse
+  - worse than > labor, childbirth, birth, kidney stone, anything
+  - not normal cramps, not my normal cramps, not like cramps, nothing like cramps, not regular
+    cramps, not my usual cramps
   - except Pain >> want to scream
 
 RigidBelly:
@@ -76,10 +83,12 @@ ShoulderPain:
 BackPain:
   - backache, back pain, back ache, back hurts
   - my back, lower back, mid back, low back, upper back, back is, the back + Pain
+  - my back, lower back + kicked, punched, pounding, spasm, killing
 
 FlankPain:
   - flank, kidney, my side, right side, left side, side of my back, ribs + Pain
   - side pain, side hurts, side aches
+  - side of my back, my kidneys, flank
 
 ChestPain:
   - chest, lung, heart + Pain, tight, tightness, pressure, heavy, crushing, squeezing, sharp,

@@ -13,6 +13,7 @@ Pregnant:
     transfer, ivf transfer, week scan, week ultrasound, my midwife
   - except get, getting, become, be, being, am i, if i am, whether i am, think i am, mean i am,
     chance i am, scared i am, worried i am, or, maybe, possibly, never been > pregnant
+  - except pregnant are not i, is she pregnant, must be pregnant, probably pregnant, been pregnant
 
 LaterPregnancy:
   - LaterPregnancyWeekCount, second trimester, third trimester, 2 nd trimester, 3 rd trimester,
@@ -20,6 +21,8 @@ LaterPregnancy:
   - 4, 5, 6, 7, 8, 9 > months pregnant, months along
   - due next month, due any day, full term
   - baby due, baby is due > next, in
+  - due in > month, months
+  - weeks to go, weeks from my due date, maternity leave
   - except period, shot, depo + due next month, due any day
 
 PossiblyPregnant:
@@ -49,7 +52,7 @@ LessFetalMovement:
   - baby, she, he > not, barely, hardly, stopped > move, moving, kick, kicking, active
   - move, movement, kick, kicking, active, wriggling ++ nothing, not today, not anymore, quiet,
     still today, usually, normally ++ LaterPregnancy
-  - LaterPregnancy ++ move, movement, kick, kicking, wriggling ++ nothing, less, not, quiet
+  - LaterPregnancy ++ move, movement, kick, kicking, wriggling ++ nothing, less, quiet
   - only > kicks, movements, kicked, moved ++ Pregnant
 
 WaterBreaking:

@@ -19,10 +19,11 @@ PersonalCue:
     left, my, mine, me, myself, Now, because, but, she is, she has, he, FeverReading, these, this
 
 PastEvent:
-  - i had, had a, had an, i was, i got, i went, i fainted, fainted, passed out, mom had, sister had,
-    friend had, aunt had, cousin had, grandma had >> years ago, last year, months ago, last summer,
-    last winter, last spring, last fall, in the past, as a kid, as a teen, in high school, back in,
-    a while ago, a while back
+  - i had, had a, had an, i was, i got, i went, i passed out, passed out, gave me, mom had, sister
+    had, friend had, aunt had, cousin had, grandma had >> years ago, last year, months ago, last
+    summer, last winter, last spring, last fall, in the past, as a kid, as a teen, in high school,
+    in middle school, in college, when i was little, when i was younger, back in, a while ago, a
+    while back
 
 Now:
   - now, today, tonight, this morning, this time, this one, currently, last night, yesterday,
@@ -50,7 +51,8 @@ Persistent:
 
 Unable:
   - can not, could not, unable, not able, barely, hardly, hard to, hard time, trouble, difficult,
-    difficulty, struggle, struggling, impossible, harder to, fighting to
+    difficulty, struggle, struggling, impossible, harder to, fighting to, not been able, not even,
+    no longer
 
 Severe:
   - severe, severely, unbearable, unbearably, excruciating, agonizing, agonising, extreme,
@@ -79,9 +81,14 @@ Mild:
   - mild, slight, slightly, a little, a bit, little, tiny, minor, twinge
 
 Incapacity:
-  - Unable > stand, walk, move, get up, sit up, stay awake, function, touch my
+  - Unable > stand, walk, move, get up, sit up, stay awake, function, touch my, straighten, uncurl,
+    lie still, sit still, lie flat, get off the floor
   - curled up, in a ball, on the floor, on the bathroom floor, lying on the ground
+  - clutching, screaming, sobbing, howling, moaning, hunched over, folded in half, make me cry, in
+    tears
+  - not let > touch
   - except can not stand > it, this, these, the, how, my, when, being, having
+  - except want to scream, could scream
 
 Distress:
   - terrified, panicking, freaking out, really scared, so scared, please help, emergency room, the

@@ -8,11 +8,13 @@ Overdose:
     oded
   - take, swallowed, downed, ate, drank > whole bottle, entire bottle, a bottle of, half a bottle,
     half the bottle, handful, bleach, whole box
-  - take, swallowed, downed > too many, too much, a bunch, all my, all of my, a ton of > Medicine
+  - take, swallowed, downed > too many, too much, a bunch, all my, all of my, all her, all his, all
+    their, all the, all of the, all of her, way too many, loads of, a ton of > Medicine
   - take, swallowed, downed > LargeCount > Medicine
   - except take > all my, all of my >> on time, correctly, every day
   - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
   - except can i take, should i take, safe to take, ok to take, okay to take >> Medicine
+  - except overdosed >> cookies, chocolate, candy, sugar, coffee, caffeine, pizza, food
 
 SelfHarm:
   - suicide, suicidal, self harm, selfharm, self harming, self injury, my own life, end it all,
@@ -52,7 +54,8 @@ SelfHarm:
   - jump, jumping, drive, driving, walk, step > off a bridge, off the roof, off a building, off a
     cliff, into traffic, in front of a
   - can not > do this, take it, take this, keep going, live like this > anymore, any more
-  - not be > here, around, alive > tomorrow, much longer, anymore
+  - not be > here, around, alive > tomorrow, much longer, anymore, after tonight, next week, by
+    morning, for long
   - saving, saved, stockpiling, hoarding, collecting, counted out, lined up > Medicine
   - Medicine ++ take them all, take all of them, swallow them all, in front of me, counted out,
     lined up
@@ -74,11 +77,15 @@ SelfHarm:
   - myself, my car, my wrist, my arm, my skin + on purpose, deliberately
   - if i take, if i swallowed > all, whole bottle, entire bottle
   - Medicine, all of these, all of them ++ be quick, be enough to, do the job, be over
-  - thinking about, think about, thinking of, thoughts of, urge to > crashing, hanging, drowning,
-    cutting
+  - thinking about, think about, thinking of, thoughts of, urge to, imagining, picturing, tempted to
+    > steering into, swerving, driving into, driving off, stepping in front, not waking up,
+    crashing, hanging, drowning, cutting
   - do it tonight ++ Medicine, decided, note, ready
   - dark thoughts, what i might do, better off gone, done with everything, cut too deep, way to die,
     ways to die
+  - wrote, written, writing, left > the letters, my letters, my note, the note
+  - bridge, roof, ledge, tracks, overpass + standing on, sitting on, am on, am at
+  - not, never > see > future, point anymore, way out
   - except cut myself, cut my + shaving, trimming, waxing
   - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
   - except want, wish >> die of embarrassment, die from embarrassment, die laughing
@@ -95,11 +102,12 @@ SelfHarm:
     caffeine, dairy, calories, hair, string, stem
   - except thinking about, think about, thinking of > hanging out
   - except could sleep forever
+  - except cut myself > off, slack
 
 SexualAct:
-  - sex, intercourse, oral, anal, blowjob, sleep with, do it, do things, do stuff, did things,
-    did stuff, sexual, touch, touched, touching, fingered, inside me, put it in, on top of me,
-    hook up, nudes
+  - sex, intercourse, oral, anal, blowjob, sleep with, slept with, sleeping with, do it, do things,
+    do stuff, did things, did stuff, sexual, touch, touched, touching, fingered, inside me, put it
+    in, on top of me, hook up, nudes
 
 OtherPerson:
   - he, she, they, someone, guy, man, boy, boyfriend, girlfriend, husband, partner, ex, date, friend,
@@ -143,22 +151,28 @@ SexualAssault:
     comes in my room, our secret, not to tell, not tell anyone
   - SexualAct ++ not want it, not want him to, not my choice, not say no, not ok with, not okay
     with, threatened, hurt me if, by force, never wanted
-  - asked, told, begged, yelled > to stop ++ did not, would not, he keep
+  - asked him, told him, begged, yelled > to stop ++ did not, would not, he keep
   - abused me, i was abused, was attacked, attacked me, was violated, feel violated, coerced
   - not remember, no memory, not know what happened ++ sore, bruises, bleeding, semen, used condom
     ++ last night, party, wake up, his bed
   - wake up ++ sore, bruises, bleeding, naked, his bed ++ not remember, no memory, not know what
     happened
   - had sex with me ++ drunk, high, asleep, someone
-  - made me, makes me > SexualAct, give him, go down
+  - made me, makes me, made her, made him > SexualAct, give him, go down
   - said no to sex ++ he
   - told him not to, asked him not to, said no, said stop ++ put it in, went in, got on top, pulled
     my
   - something happened, it happened ++ did not want it, not consent, could not stop him
+  - unless i, if i did not, if i do not, or else >> SexualAct ++ he, had to
+  - does it count, was it my fault, is it my fault, was that ok ++ asleep, drunk, froze, said no,
+    not fight, passed out, he started
+  - i was asleep, i was sleeping, i was passed out, i was unconscious >> he started, he did, he was
+    in, he put, he touched
   - except when > OtherPerson > touches me, touches my
   - except made me, makes me > laugh, bleed, sore, want, feel, hurt, tired, not want, lose >>
     SexualAct
   - except said no to >> SexualAct
+  - except OtherPerson > forced me to > go to, play, eat, take, get, see, wear, use, run, swim
 
 Violence:
   - OtherPerson > hit me, beat me, choked me, strangled me, punched me, kicked me, slapped me,
