@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import OfflineNotice from '@/components/network/OfflineNotice';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -14,7 +13,16 @@ import { getErrorMessage } from '@/locales/getErrorMessage';
 export default function RefreshNotice({ query }) {
 	const { t } = useTranslation();
 	const isOnline = useIsOnline();
-	if (!isOnline) return <OfflineNotice />;
+	if (!isOnline) {
+		return (
+			<Notice
+				tone="warning"
+				icon="cloud-offline"
+				title={t('common.offline.title')}
+				message={t('sharing.offlineMessage')}
+			/>
+		);
+	}
 	if (!query.isError) return null;
 
 	return (

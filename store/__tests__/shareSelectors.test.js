@@ -99,4 +99,15 @@ describe('selectAffectedShares', () => {
 
 		expect(selectAffectedShares(state, change)).toHaveLength(expectedCount);
 	});
+
+	it('finds none for a new method while the fertile window is already hidden', () => {
+		const actions = [
+			setOwnedShares([buildOwnedShare({ parts: ['fertile'] })]),
+			putSettings({ trackedCategories: [] }),
+		];
+
+		expect(selectAffectedShares(actions.reduce(rootReducer, undefined), 'birthControl')).toEqual(
+			[],
+		);
+	});
 });

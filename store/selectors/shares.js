@@ -7,6 +7,7 @@ import { selectOwnedShares } from '../sharesSlice';
 import { selectSyncState } from '../syncSlice';
 import { selectSyncStatus } from '../syncStatusSlice';
 import { selectCycleTimeline } from './cycles';
+import { selectIsFertilityVisible } from './fertility';
 
 /** @typedef {import('../sharesSlice').OwnedShare} OwnedShare */
 
@@ -81,6 +82,7 @@ export function selectNextUnsentShare(state, today) {
  * @returns {OwnedShare[]} The shares whose viewers could notice `change`.
  */
 export function selectAffectedShares(state, change) {
+	if (change === 'birthControl' && !selectIsFertilityVisible(state)) return [];
 	return selectOwnedShares(state).filter(
 		(share) =>
 			isUpdatable(share) && share.parts.some((part) => PARTS_BY_CHANGE[change].includes(part)),
