@@ -54,3 +54,17 @@ export function assertFileSize(byteCount, { maxMegabytes }) {
 		throw new ImportError('file_too_large', { maxMegabytes });
 	}
 }
+
+/**
+ * @param {AsyncIterable<Uint8Array>} chunks
+ * @param {FileType} fileType
+ * @returns {AsyncGenerator<Uint8Array>} `chunks`. Throws once they exceed the limit of `fileType`.
+ */
+export async function* limitChunks(chunks, fileType) {
+	let byteCount = 0;
+	for await (const chunk of chunks) {
+		byteCount += chunk.length;
+		assertFileSize(byteCount, fileType);
+		yield chunk;
+	}
+}

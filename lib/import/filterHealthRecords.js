@@ -1,56 +1,90 @@
+import { group, sum } from 'd3-array';
+
 import { ImportError } from './ImportError';
 
-const RECORD_START = '<Record';
-const TAG_AFTER_RECORD = /<(?!\/?MetadataEntry|\/Record)/;
-const TYPE_NAME = /TypeIdentifier(\w+)/;
+const encoder = new TextEncoder();
+const [TAG_START, QUOTE] = encoder.encode('<"');
+const ROOT_START = encoder.encode('<HealthData');
+const ROOT_END = encoder.encode('</HealthData>');
+const RECORD_START = encoder.encode('<Record');
+const TYPED_RECORD_START = encoder.encode('<Record type="');
+const RECORD_CONTINUATIONS = ['<MetadataEntry', '</MetadataEntry', '</Record'].map((text) =>
+	encoder.encode(text),
+);
 const MAX_TAG_LENGTH = 1_000_000;
 
-/**
- * @param {string} text Text that contains a HealthKit type identifier.
- * @returns {string | undefined} The first identifier without its prefix, such as `MenstrualFlow`.
- */
-export function findTypeName(text) {
-	return TYPE_NAME.exec(text)?.[1];
+// Compares from the end, where identifiers differ.
+function hasBytesAt(bytes, offset, expectedBytes) {
+	for (let index = expectedBytes.length - 1; index >= 0; index -= 1) {
+		if (bytes[offset + index] !== expectedBytes[index]) return false;
+	}
+	return true;
+}
+
+function concatBytes(parts) {
+	const bytes = new Uint8Array(sum(parts, ({ length }) => length));
+	let offset = 0;
+	for (const part of parts) {
+		bytes.set(part, offset);
+		offset += part.length;
+	}
+	return bytes;
+}
+
+function hasSelectedType(bytes, tagOffset, identifiersByLength) {
+	const typeOffset = tagOffset + TYPED_RECORD_START.length;
+	const candidates = identifiersByLength.get(bytes.indexOf(QUOTE, typeOffset) - typeOffset) ?? [];
+	return candidates.some((identifier) => hasBytesAt(bytes, typeOffset, identifier));
 }
 
 /**
- * Removes steps, heart rate and everything else that is not imported, because an XML parser
- * without JIT needs minutes for a whole export. `<` cannot occur inside an attribute value, so a
- * string search finds every record.
+ * Removes steps, heart rate and everything else that is not imported. It works on bytes, because
+ * both the XML parser and Expo's TextDecoder are JavaScript, which Hermes runs without JIT. `<`
+ * cannot occur inside an attribute value or a UTF-8 sequence, so a search for it finds every tag.
  *
- * @param {AsyncIterable<string>} texts Consecutive parts of an Apple Health export.xml.
- * @param {Set<string>} typeNames
- * @returns {AsyncGenerator<string>} Consecutive parts of the `Record` elements of those types.
+ * @param {AsyncIterable<Uint8Array>} chunks An Apple Health export.xml.
+ * @param {string[]} typeIdentifiers
+ * @returns {AsyncGenerator<Uint8Array>} The `Record` elements of those types, and any whose first
+ *   attribute is not `type`.
  */
-export async function* filterHealthRecords(texts, typeNames) {
-	let lastTag = '';
-	let isInSelectedRecord = false;
+export async function* filterHealthRecords(chunks, typeIdentifiers) {
+	const encodedIdentifiers = typeIdentifiers.map((identifier) => encoder.encode(identifier));
+	const identifiersByLength = group(encodedIdentifiers, ({ length }) => length);
+	let lastTag = new Uint8Array(0);
+	let isSelected = false;
 	let hasRootStart = false;
 	let hasRootEnd = false;
 
-	for await (const nextText of texts) {
-		const text = lastTag + nextText;
-		hasRootStart ||= text.includes('<HealthData');
-		hasRootEnd ||= text.includes('</HealthData>');
-
-		// The last tag may be incomplete, so it is processed with the next part.
-		const lastTagIndex = Math.max(text.lastIndexOf('<'), 0);
-		lastTag = text.slice(lastTagIndex);
-		if (lastTag.length > MAX_TAG_LENGTH) throw new ImportError('damaged_file');
-
-		const segments = text.slice(0, lastTagIndex).split(RECORD_START);
-		let selectedText = '';
-		segments.forEach((segment, index) => {
-			// The first segment continues the last record of the previous part.
-			if (index > 0) isInSelectedRecord = typeNames.has(findTypeName(segment));
-			if (!isInSelectedRecord) return;
-			const [recordText] = segment.split(TAG_AFTER_RECORD, 1);
-			selectedText += index > 0 ? RECORD_START + recordText : recordText;
-			isInSelectedRecord = recordText === segment;
-		});
-		yield selectedText;
+	function visitTag(bytes, offset) {
+		if (hasBytesAt(bytes, offset, TYPED_RECORD_START)) {
+			isSelected = hasSelectedType(bytes, offset, identifiersByLength);
+		} else if (hasBytesAt(bytes, offset, RECORD_START)) {
+			isSelected = true;
+		} else {
+			isSelected &&= RECORD_CONTINUATIONS.some((tag) => hasBytesAt(bytes, offset, tag));
+			hasRootStart ||= hasBytesAt(bytes, offset, ROOT_START);
+			hasRootEnd ||= hasBytesAt(bytes, offset, ROOT_END);
+		}
 	}
 
+	for await (const chunk of chunks) {
+		const bytes = concatBytes([lastTag, chunk]);
+		const selectedTags = [];
+		let offset = 0;
+		let nextOffset = bytes.indexOf(TAG_START, 1);
+		while (nextOffset !== -1) {
+			visitTag(bytes, offset);
+			if (isSelected) selectedTags.push(bytes.subarray(offset, nextOffset));
+			offset = nextOffset;
+			nextOffset = bytes.indexOf(TAG_START, offset + 1);
+		}
+		// The last tag may be incomplete, so it is visited with the next chunk.
+		lastTag = bytes.slice(offset);
+		if (lastTag.length > MAX_TAG_LENGTH) throw new ImportError('damaged_file');
+		yield concatBytes(selectedTags);
+	}
+
+	visitTag(lastTag, 0);
 	if (!hasRootStart) throw new ImportError('no_days');
 	if (!hasRootEnd) throw new ImportError('incomplete_file');
 }

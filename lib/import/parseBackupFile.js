@@ -7,7 +7,7 @@ import {
 } from '@/schemas/backup';
 
 import { createSkippedRow } from './collectDayLogs';
-import { getFileType } from './fileTypes';
+import { getFileType, limitChunks } from './fileTypes';
 import { ImportError } from './ImportError';
 import { readJson } from './readText';
 
@@ -45,7 +45,7 @@ function parseEnvelope(json) {
  */
 export async function parseBackupFile({ fileName, chunks, today }) {
 	if (!/\.json$/i.test(fileName)) throw new ImportError('not_backup');
-	const envelope = parseEnvelope(await readJson(chunks, getFileType(fileName)));
+	const envelope = parseEnvelope(await readJson(limitChunks(chunks, getFileType(fileName))));
 	const backup = {
 		exportedAt: envelope.exportedAt,
 		settingsGroups: {},

@@ -1,5 +1,5 @@
 import { collectDayLogs } from './collectDayLogs';
-import { getFileType } from './fileTypes';
+import { getFileType, limitChunks } from './fileTypes';
 import { parseAppleHealth } from './formats/appleHealth';
 import { isClueExport, parseClue } from './formats/clue';
 import { isClueLegacyExport, parseClueLegacy } from './formats/clueLegacy';
@@ -9,7 +9,7 @@ import { isSorrelCsv, parseSorrelCsv } from './formats/sorrelCsv';
 import { parseSpreadsheet } from './formats/spreadsheet';
 import { ImportError } from './ImportError';
 import { isBackup } from './parseBackupFile';
-import { decodeChunks, readJson, readText } from './readText';
+import { readJson, readText } from './readText';
 import { readTable } from './table/readTable';
 import { unzipHealthExport } from './unzipHealthExport';
 
@@ -33,14 +33,14 @@ function parseTableEntries(table, dateOptions) {
 	return { format: 'spreadsheet', ...parseSpreadsheet(table, dateOptions) };
 }
 
-async function readEntries(chunks, fileType, dateOptions) {
-	if (fileType.name === 'json') return parseJsonEntries(await readJson(chunks, fileType));
+async function readEntries(fileChunks, fileType, dateOptions) {
+	const contentChunks = fileType.name === 'zip' ? unzipHealthExport(fileChunks) : fileChunks;
+	const chunks = limitChunks(contentChunks, fileType);
+	if (fileType.name === 'json') return parseJsonEntries(await readJson(chunks));
 	if (fileType.name === 'csv') {
-		return parseTableEntries(readTable(await readText(chunks, fileType)), dateOptions);
+		return parseTableEntries(readTable(await readText(chunks)), dateOptions);
 	}
-	const xmlChunks = fileType.name === 'zip' ? unzipHealthExport(chunks) : chunks;
-	const entries = await parseAppleHealth(decodeChunks(xmlChunks, fileType));
-	return { format: 'appleHealth', entries };
+	return { format: 'appleHealth', entries: await parseAppleHealth(chunks) };
 }
 
 /**

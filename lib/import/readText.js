@@ -1,7 +1,4 @@
-import { assertFileSize } from './fileTypes';
 import { ImportError } from './ImportError';
-
-/** @typedef {import('./fileTypes').FileType} FileType */
 
 function decodeBytes(decoder, bytes) {
 	try {
@@ -13,28 +10,21 @@ function decodeBytes(decoder, bytes) {
 
 /**
  * @param {AsyncIterable<Uint8Array>} chunks UTF-8.
- * @param {FileType} fileType
  * @returns {AsyncGenerator<string>}
  */
-export async function* decodeChunks(chunks, fileType) {
+export async function* decodeChunks(chunks) {
 	const decoder = new TextDecoder('utf-8', { fatal: true });
-	let byteCount = 0;
-	for await (const chunk of chunks) {
-		byteCount += chunk.length;
-		assertFileSize(byteCount, fileType);
-		yield decodeBytes(decoder, chunk);
-	}
+	for await (const chunk of chunks) yield decodeBytes(decoder, chunk);
 	yield decodeBytes(decoder);
 }
 
 /**
  * @param {AsyncIterable<Uint8Array>} chunks UTF-8.
- * @param {FileType} fileType
  * @returns {Promise<string>}
  */
-export async function readText(chunks, fileType) {
+export async function readText(chunks) {
 	const parts = [];
-	for await (const part of decodeChunks(chunks, fileType)) parts.push(part);
+	for await (const part of decodeChunks(chunks)) parts.push(part);
 	const text = parts.join('');
 	if (text.trim() === '') throw new ImportError('empty_file');
 	return text;
@@ -42,11 +32,10 @@ export async function readText(chunks, fileType) {
 
 /**
  * @param {AsyncIterable<Uint8Array>} chunks UTF-8.
- * @param {FileType} fileType
  * @returns {Promise<unknown>}
  */
-export async function readJson(chunks, fileType) {
-	const text = await readText(chunks, fileType);
+export async function readJson(chunks) {
+	const text = await readText(chunks);
 	try {
 		return JSON.parse(text);
 	} catch (cause) {

@@ -188,6 +188,8 @@ describe.each(FIXTURES)('$fileName', ({ fileName, format, fieldsByDate, skippedR
 it.each([
 	['clue-measurements.json', '"very_heavy"', '"Very heavy"'],
 	['clue-measurements.json', '36.45', '"36.45"'],
+	['apple-health.xml', /<Record type/g, '<Record\n  device="iPhone" type'],
+	['apple-health.xml', /"/g, "'"],
 	['flo.json', '"Eggwhite"', '"EggWhite"'],
 	['drip.csv', '2026-03-14', '3/14/2026'],
 ])('reads %s the same with %s spelled %s', async (fileName, text, otherSpelling) => {

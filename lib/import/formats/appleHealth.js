@@ -7,9 +7,10 @@ import {
 	toSymptomFields,
 	toTemperatureFields,
 } from '../entries';
-import { filterHealthRecords, findTypeName } from '../filterHealthRecords';
+import { filterHealthRecords } from '../filterHealthRecords';
 import { ImportError } from '../ImportError';
 import { findByName } from '../names';
+import { decodeChunks } from '../readText';
 
 // Keyed by type name, then by the value without its prefix.
 const FIELDS_BY_VALUE = {
@@ -59,12 +60,15 @@ const FIELDS_BY_TYPE = {
 	MoodChanges: { mood: 'moodSwings' },
 };
 
-const TYPE_NAMES = new Set([
+const CATEGORY_TYPE_NAMES = [
 	...Object.keys(FIELDS_BY_VALUE),
 	...Object.keys(FIELDS_BY_TYPE),
-	'BasalBodyTemperature',
 	'SexualActivity',
-]);
+];
+const TYPE_IDENTIFIERS = [
+	...CATEGORY_TYPE_NAMES.map((name) => `HKCategoryTypeIdentifier${name}`),
+	'HKQuantityTypeIdentifierBasalBodyTemperature',
+];
 
 const PROTECTION_KEY = 'HKSexualActivityProtectionUsed';
 const SEX_BY_PROTECTION = { 0: 'unprotected', 1: 'protected' };
@@ -76,8 +80,8 @@ function mapValue(typeName, value) {
 	return FIELDS_BY_TYPE[typeName] ?? findByName(FIELDS_BY_VALUE[typeName], value);
 }
 
-function mapRecord({ type = '', value = '', startDate = '', endDate = startDate }) {
-	const typeName = findTypeName(type);
+function mapRecord({ type, value = '', startDate = '', endDate = startDate }) {
+	const [, typeName] = type.split('TypeIdentifier');
 	// iOS 18 renamed the prefix of flow values from MenstrualFlow to VaginalBleeding.
 	const shortValue = value.replace(/^HKCategoryValue(VaginalBleeding)?/, '').replace(typeName, '');
 	return {
@@ -90,17 +94,17 @@ function mapRecord({ type = '', value = '', startDate = '', endDate = startDate 
 }
 
 /**
- * @param {AsyncIterable<string>} texts Consecutive parts of an export.xml.
+ * @param {AsyncIterable<Uint8Array>} chunks An export.xml.
  * @returns {Promise<import('../entries').ImportEntry[]>}
  */
-export async function parseAppleHealth(texts) {
+export async function parseAppleHealth(chunks) {
 	const entries = [];
 	const parser = new SaxesParser({ fragment: true });
 	parser.on('error', (cause) => {
 		throw new ImportError('damaged_file', { cause });
 	});
 	parser.on('opentag', ({ name, attributes }) => {
-		if (name === 'Record') {
+		if (name === 'Record' && TYPE_IDENTIFIERS.includes(attributes.type)) {
 			entries.push(mapRecord(attributes));
 		} else if (attributes.key === PROTECTION_KEY && entries.at(-1)?.fields?.sex) {
 			entries.at(-1).fields.sex =
@@ -108,7 +112,8 @@ export async function parseAppleHealth(texts) {
 		}
 	});
 
-	for await (const text of filterHealthRecords(texts, TYPE_NAMES)) parser.write(text);
+	const recordChunks = filterHealthRecords(chunks, TYPE_IDENTIFIERS);
+	for await (const text of decodeChunks(recordChunks)) parser.write(text);
 	parser.close();
 	return entries;
 }
