@@ -1,18 +1,12 @@
-import { once } from 'node:events';
-
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { startSmtpServer } from '../support/smtpServer.js';
 
 const REFUSED_EMAIL = 'refused@sorrel.test';
-const messages = [];
 
-const smtpServer = new SMTPServer({
-	disabledCommands: ['STARTTLS'],
-	disableReverseLookup: true,
+const smtpServer = await startSmtpServer({
 	onAuth({ username, password }, session, callback) {
 		if (username === 'sorrel' && password === 'p@ss') callback(null, { user: username });
 		else callback(new Error('Invalid credentials'));
@@ -20,18 +14,14 @@ const smtpServer = new SMTPServer({
 	onRcptTo({ address }, session, callback) {
 		callback(address === REFUSED_EMAIL ? new Error(`No mailbox for ${address}`) : null);
 	},
-	async onData(stream, session, callback) {
-		messages.push(await simpleParser(stream));
-		callback();
-	},
 });
-await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => new Promise((resolve) => smtpServer.close(resolve)));
+const { messages } = smtpServer;
+afterAll(smtpServer.stop);
 
 describe('with the SMTP mailer', () => {
 	const server = setUpTestServer({
 		mailer: createSmtpMailer({
-			SMTP_URL: `smtp://sorrel:p%40ss@127.0.0.1:${smtpServer.server.address().port}`,
+			SMTP_URL: `smtp://sorrel:p%40ss@127.0.0.1:${smtpServer.port}`,
 			MAIL_FROM: 'Sorrel <hello@sorrel.test>',
 		}),
 	});
@@ -41,8 +31,8 @@ describe('with the SMTP mailer', () => {
 		await postRequest('sam@sorrel.test');
 
 		expect(messages.at(-1)).toMatchObject({
-			from: { value: [{ name: 'Sorrel', address: 'hello@sorrel.test' }] },
-			to: { text: 'sam@sorrel.test' },
+			from: { name: 'Sorrel', address: 'hello@sorrel.test' },
+			to: 'sam@sorrel.test',
 			subject: 'Your Sorrel code',
 		});
 	});

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { PRODUCTION_ENTRY, startServerProcess } from '../../bench/support.js';
 import {
 	buildConsultRequest,
 	createActiveConsult,
@@ -11,6 +10,7 @@ import {
 	fetchConsult,
 } from '../support/consults.js';
 import { runJobs } from '../support/jobs.js';
+import { PRODUCTION_ENTRY, startServerProcess } from '../support/serverProcess.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { joinConsult, recordEvents } from '../support/sockets.js';
 

@@ -14,6 +14,19 @@ async function hasDueJobs(pool) {
 }
 
 /**
+ * @param {{ pool: import('pg').Pool }} server
+ * @param {string} taskName
+ * @returns {Promise<void>}
+ */
+export async function makeJobsDue({ pool }, taskName) {
+	await pool.query(
+		`SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+		FROM graphile_worker.jobs WHERE task_identifier = $1`,
+		[taskName],
+	);
+}
+
+/**
  * Runs every job that is due, and the jobs that those enqueue without a delay.
  *
  * @param {import('../../src/app.js').Dependencies} server
@@ -21,11 +34,7 @@ async function hasDueJobs(pool) {
  * @returns {Promise<void>}
  */
 export async function runJobs(server, delayedTaskName) {
-	await server.pool.query(
-		`SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
-		FROM graphile_worker.jobs WHERE task_identifier = $1`,
-		[delayedTaskName],
-	);
+	if (delayedTaskName) await makeJobsDue(server, delayedTaskName);
 	// The server's own worker may have taken a job first.
 	while (await hasDueJobs(server.pool)) {
 		await runOnce(getWorkerOptions(server));

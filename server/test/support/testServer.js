@@ -1,13 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import supertest from 'supertest';
 
-import {
-	createDatabaseIfMissing,
-	dropDatabase,
-	migrateDatabase,
-	replaceDatabaseName,
-} from '../../dev/database.js';
+import { dropDatabase } from '../../dev/database.js';
 import { devEnvironment } from '../../dev/environment.js';
 import { createFakeMailer } from '../../dev/fakes/mailer.js';
 import { createFakePaymentGateway } from '../../dev/fakes/paymentGateway.js';
@@ -18,6 +11,8 @@ import { createPool } from '../../src/database/pool.js';
 import { createLogger } from '../../src/logger.js';
 import { createSocketServer } from '../../src/realtime/socketServer.js';
 import { startServer } from '../../src/server.js';
+import { createTemporaryDatabase } from './database.js';
+import { createUser } from './users.js';
 
 /**
  * Starts the real server on a free port and a new, migrated database.
@@ -28,11 +23,7 @@ import { startServer } from '../../src/server.js';
  *   and `stop`.
  */
 export async function startTestServer({ environment, ...overrides } = {}) {
-	const databaseName = `sorrel_test_${randomUUID().replaceAll('-', '')}`;
-	const databaseUrl = replaceDatabaseName(devEnvironment.DATABASE_URL, databaseName);
-	await createDatabaseIfMissing(databaseUrl);
-	await migrateDatabase(databaseUrl);
-
+	const databaseUrl = await createTemporaryDatabase();
 	const config = parseConfig({
 		...devEnvironment,
 		DATABASE_URL: databaseUrl,
@@ -56,20 +47,17 @@ export async function startTestServer({ environment, ...overrides } = {}) {
 	const server = await startServer(createApp(dependencies), dependencies);
 	const url = `http://127.0.0.1:${server.port}`;
 
-	/** Inserts a user; its `request` sends the user's token. */
-	async function createUser({ email = null, role = 'user', storageMode = 'local' } = {}) {
-		const { rows } = await pool.query(
-			'INSERT INTO users (email, role, storage_mode) VALUES ($1, $2, $3) RETURNING id',
-			[email, role, storageMode],
-		);
-		const token = await issueToken(pool, rows[0].id);
-		return { id: rows[0].id, token, request: supertest.agent(url).auth(token, { type: 'bearer' }) };
-	}
-
 	async function stop() {
 		await server.stop();
 		await dropDatabase(databaseUrl);
 	}
 
-	return { ...dependencies, url, request: supertest(url), logLines, createUser, stop };
+	return {
+		...dependencies,
+		url,
+		request: supertest(url),
+		logLines,
+		createUser: (fields) => createUser({ pool, url }, fields),
+		stop,
+	};
 }
