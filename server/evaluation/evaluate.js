@@ -41,7 +41,10 @@ function measureTriage(examples, expected, isCorrect) {
 function measureRetrieval(examples) {
 	const results = examples
 		.filter((example) => example.articleIds)
-		.map((example) => ({ ...example, id: findArticles(example.text)[0]?.id }));
+		.map((example) => ({
+			...example,
+			id: findArticles(example.text, example.previousTexts)[0]?.id,
+		}));
 	const failures = results
 		.filter(({ id, articleIds }) => (id ? !articleIds.includes(id) : articleIds.length > 0))
 		.map(({ text, id }) => ({ text, actual: id ?? 'no article' }));

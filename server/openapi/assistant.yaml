@@ -48,7 +48,7 @@ components:
         text: { $ref: '#/components/schemas/AssistantText' }
         previousTexts:
           type: array
-          description: The user's last few messages, oldest first. Only triage reads them.
+          description: The user's last few messages, oldest first.
           maxItems: 3
           items: { $ref: '#/components/schemas/AssistantText' }
         cycleSummary: { $ref: '#/components/schemas/AssistantCycleSummary' }

@@ -13,7 +13,7 @@ const DIAGNOSIS_REFUSAL =
 	"It makes sense to want an answer, but I can't diagnose. Different things can cause the same signs, and telling them apart takes a doctor or a test.";
 const DOCTOR_REFERRAL = 'To find out what it is in your case, tap Ask a real doctor.';
 const NO_MATCH =
-	"I don't have an answer for that. Try other words or one of the topics below. If you feel very unwell or unsafe, call 911.";
+	"I don't have an answer for that. Try other words or one of the topics below. If you feel very unwell or unsafe, call 911. If you're thinking about hurting yourself, call or text 988.";
 const SUGGESTED_TOPICS = [
 	'Easing period cramps',
 	'A late or missed period',
@@ -45,7 +45,7 @@ function listWarningSigns({ latest }) {
 function declineDiagnosis(text, { latest }) {
 	// The condition that the user asks about comes before the symptoms that they list.
 	const article = [latest.get('NamedCondition') ?? '', text]
-		.flatMap(findArticles)
+		.flatMap((query) => findArticles(query))
 		.find(({ source }) => source);
 	const information = article && `In general: ${article.text}`;
 	return {
@@ -64,8 +64,8 @@ async function wordArticles({ modelClient, logger }, question, articles) {
 	}
 }
 
-async function answerRoutineMessage(dependencies, { text, cycleSummary }) {
-	const articles = findArticles(text);
+async function answerRoutineMessage(dependencies, { text, previousTexts, cycleSummary }) {
+	const articles = findArticles(text, previousTexts);
 	if (articles.length === 0) return { text: NO_MATCH, suggestions: SUGGESTED_TOPICS };
 
 	const { personalTopic, source } = articles[0];

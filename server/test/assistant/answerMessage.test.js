@@ -48,6 +48,14 @@ describe('a built-in answer', () => {
 		expect(answer.source.name).toBe('MedlinePlus, Uterine Fibroids');
 	});
 
+	it('takes the topic of a follow-up from the previous message', async () => {
+		const message = { text: 'is it safe?', previousTexts: ['what is an IUD'] };
+
+		const answer = await answerMessage({ modelClient: null }, message);
+
+		expect(answer.text).toMatch(/^An IUD is/);
+	});
+
 	it('suggests topics when no article fits', async () => {
 		const answer = await getBuiltInAnswer('What is the capital of France?');
 

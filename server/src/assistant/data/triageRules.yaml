@@ -19,6 +19,10 @@ urgentRules:
     context: [Allergen, Hives]
     signs: [Breathlessness, SwallowingTrouble, FaceSwelling, Fainting]
   - category: anaphylaxis
+    context: [Allergen]
+    signs: [Hives]
+    plus: [Sudden, Worsening, Throat]
+  - category: anaphylaxis
     signs: [Hives]
     plus: [Dizziness, Vomiting, ChestPain]
 

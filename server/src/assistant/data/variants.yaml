@@ -40,6 +40,7 @@ doctor: dr, doc, gp
 does not: doesnt
 every: evry, ev
 feel: felt
+fever: fiebre
 girlfriend: gf
 going to: gna, gonna, gunna, finna, imma, ima
 gray: grey
@@ -79,7 +80,9 @@ she is: shes
 should not: shouldnt
 someone: somebody
 something: smth, sth
+sting: stingy
 suicide: sewerslide
+super tampons: supers, ultras
 swelling: swollen, swole
 take: took, taken
 temperature: temp, temps
@@ -94,7 +97,7 @@ throw: threw, thrown
 times: x
 until: til, till
 very: v
-vomit: puke, puked, puking, pukes, barf, barfed, barfing
+vomit: puke, puked, puking, pukes, barf, barfed, barfing, yakking, yakked, yacking, spewing, spewed, vom, vommed
 wake: woke, woken
 want to: wanna, wana
 was not: wasnt

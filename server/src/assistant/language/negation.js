@@ -10,10 +10,16 @@ const LIST_CONJUNCTIONS = new Set(['or', 'nor']);
 const LIST_TERMINATORS = new Set('but and just only i my it if so now because'.split(' '));
 const MAX_LIST_LENGTH = 8;
 
-/** "I can't walk without gasping" reports gasping. */
-function isDoubleNegative(tokens, index) {
-	const earlierTokens = tokens.slice(Math.max(0, index - MAX_LIST_LENGTH), index);
-	return tokens[index].word === 'without' && earlierTokens.some(({ word }) => word === 'not');
+/** "I can't walk without gasping" negates nothing: it reports an inability, and gasping. */
+function isNegator(tokens, index) {
+	const { word } = tokens[index];
+	if (!NEGATORS.has(word) || tokens[index + 1]?.startsClause) return false;
+
+	const earlierWords = tokens
+		.slice(Math.max(0, index - MAX_LIST_LENGTH), index)
+		.map((token) => token.word);
+	if (word === 'without') return !earlierWords.includes('not');
+	return !['can', 'could'].includes(earlierWords.at(-1));
 }
 
 function skipFillerWords(tokens, startIndex) {
@@ -41,11 +47,7 @@ function findScopeEnd(tokens, negatorIndex) {
 export function findNegatorIndexes(tokens) {
 	const negatorIndexes = tokens.map(() => null);
 	tokens.forEach((token, index) => {
-		if (
-			NEGATORS.has(token.word) &&
-			!tokens[index + 1]?.startsClause &&
-			!isDoubleNegative(tokens, index)
-		) {
+		if (isNegator(tokens, index)) {
 			negatorIndexes.fill(index, index + 1, findScopeEnd(tokens, index));
 		}
 	});

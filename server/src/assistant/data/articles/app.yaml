@@ -6,7 +6,8 @@
     days until period, expect my period, predictions, prediction accurate, prediction wrong, how
     many days till my period, how many days until my period, when will i get my period, when am i
     due, aunt flo, shark week, period show up, period arrive, period coming, will i be on my period,
-    next one due, next cycle start, time of the month, when bleed next, predicted, countdown
+    next one due, next cycle start, when bleed next, predicted, countdown, will i be bleeding, will
+    i have my period, be on by
   text: >-
     Sorrel adds your average cycle length to the start of your last period. It's an estimate, and it
     gets better with each period you log.
@@ -78,8 +79,9 @@
 - id: app-shop
   title: The Sorrel shop
   keywords: >-
-    shop, order, buy, shipping, delivery, cart, refund, subscription, app free, purchase, store,
-    package, deliver, ship, sell pads, sell tests, checkout, in stock, discreet
+    shop, order, shipping, delivery, cart, refund, subscription, app free, purchase, store, package,
+    deliver, ship, sell pads, sell tests, checkout, in stock, discreet, buy in app, buy here, buy
+    pads, buy tampons, buy cup, buy test
   text: >-
     The Shop tab has period products and home tests, with free delivery, and lists your orders. The
     rest of Sorrel is free, apart from doctor visits.
@@ -88,8 +90,7 @@
   title: What the assistant can do
   keywords: >-
     hi, hello, hey, who are you, what can you do, are you a bot, ai, real person, assistant, robot,
-    chatbot, what are you, what can i ask, are you a doctor, are you human, good morning, what do
-    you do
+    chatbot, what are you, what can i ask, are you a doctor, are you human, what do you do
   text: >-
     Hi! I'm Sorrel's automated assistant, not a person or a doctor. I can explain periods, birth
     control, fertility and everyday health, and answer questions about your own cycle.
@@ -97,6 +98,6 @@
 - id: thanks
   title: You're welcome
   keywords: >-
-    thanks, thank you, bye, goodbye, appreciate, cheers, that helped, helpful, got it, makes sense
+    thanks, thank you, bye, goodbye, appreciate, cheers, makes sense
   text: >-
     You're welcome. Ask me anything else whenever you like.

@@ -5,7 +5,8 @@
     contraception, methods, most effective, non hormonal, without hormones, diaphragm, spermicide,
     sterilization, which method, kinds of birth control, compare birth control, switch birth
     control, go on birth control, right for me, prevent pregnancy, not have to remember, long term
-    birth control, tubes tied, vasectomy, or implant
+    birth control, tubes tied, vasectomy, or implant, way to not get pregnant, most reliable, do not
+    want hormones, hormone free, avoid getting pregnant
   text: >-
     IUDs and the implant work best: fewer than 1 in 100 users get pregnant in a year. With everyday
     use it's about 4 in 100 for the shot, 7 for the pill, patch or ring, and 13 for condoms. The
@@ -21,7 +22,7 @@
     birth control pill, how does the pill work, start the pill, pill effective, pill start working,
     protected, same time every day, combined pill, mini pill, progestin only, opill, time zone,
     first pack, begin pill, the pill, kick in, time of day pill, sunday start, combo pill, how take
-    pill
+    pill, take my pill at
   text: >-
     Combined pills have estrogen and progestin, and mini pills only progestin. Take one at the same
     time every day. When you start, use condoms for the first 7 days unless your leaflet says
@@ -211,7 +212,10 @@
     broke, condom slipped, condom ripped, unprotected sex, sex without a condom, no protection, came
     inside, the condom broke, condom split, condom tore, condom burst, condom came off, condom fell
     off, condom popped, did not use anything, did not use condom, did not pull out, finished inside,
-    morning after, day after pill, slip up, ec, accident last night
+    morning after, day after pill, slip up, ec, accident last night, how long after sex morning
+    after pill, how long after sex plan b, days after sex, too late plan b, buy morning after pill,
+    buy plan b, get plan b, plan b work, plan b weigh, plan b weight, plan b age, plan b cost,
+    levonelle, morning after pill work
   text: >-
     It works for up to 5 days after sex, and sooner is better. Levonorgestrel (Plan B) is sold
     without a prescription at any age and works best within 3 days. Ulipristal (ella) needs a
@@ -225,9 +229,9 @@
   title: After taking emergency contraception
   keywords: >-
     after plan b, took plan b, plan b side effects, plan b period, plan b late, plan b delay, plan b
-    mess up cycle, plan b worked, took morning after pill, bleeding after plan b, after emergency
-    contraception, since plan b, took ella, after ella, after morning after pill, plan b spotting,
-    plan b twice
+    mess up cycle, took morning after pill, bleeding after plan b, after emergency contraception,
+    since plan b, took ella, after ella, after morning after pill, plan b spotting, plan b twice,
+    know plan b worked, took ella period, restart pill after, after levonelle
   text: >-
     The pills work by delaying ovulation, so your next period may be up to a week early or late.
     Spotting and nausea are common. If you throw up within 3 hours, ask a pharmacist about another

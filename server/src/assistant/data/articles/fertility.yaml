@@ -20,7 +20,8 @@
     can i get pregnant, pregnant on period, pregnant after period, pregnant before period, chances
     of pregnancy, odds, safe days, sperm live, sperm survive, pregnant first time, pregnant from
     oral, fingering, hot tub, how likely pregnant, risk of pregnancy, possible to get pregnant, get
-    pregnant from, get pregnant if, knocked up, through clothes, grinding, sperm, conceive on period
+    pregnant from, get pregnant if, knocked up, through clothes, grinding, sperm, conceive on
+    period, conceive after period, possible to conceive
   text: >-
     Pregnancy can happen whenever sperm gets into the vagina, even the first time. It's less likely
     during a period, but still possible, because sperm can live 5 days and ovulation can come early.
@@ -93,7 +94,8 @@
     infertility, infertile, can not get pregnant, not getting pregnant, trying for a year, no luck,
     fertility specialist, fertility test, ivf, egg freezing, age and fertility, how long to get
     pregnant, been trying months, trying months, nothing yet, still not pregnant, can not conceive,
-    struggling to conceive, fertility clinic, fertility doctor, iui, clomid, sperm count, too old
+    struggling to conceive, fertility clinic, fertility doctor, iui, clomid, sperm count, too old to
+    get pregnant
   text: >-
     See a doctor after a year of trying, after 6 months if you're over 35, or sooner if your periods
     are irregular. The cause can lie with either partner, so both get checked. Many people go on to

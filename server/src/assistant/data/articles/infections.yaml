@@ -43,7 +43,7 @@
     url: https://medlineplus.gov/yeastinfections.html
 
 - id: bacterial-vaginosis
-  title: Odor and bacterial vaginosis
+  title: Bacterial vaginosis
   keywords: >-
     bv, bacterial vaginosis, vaginitis, fishy smell, odor, smelly discharge, discharge smells, gray
     discharge, boric acid, fishy, fish, smell down there, smell after sex, metronidazole, flagyl
@@ -76,7 +76,7 @@
   keywords: >-
     sti, std, sexually transmitted infection, get tested, sti test, std test, safe sex, syphilis,
     new partner, std from oral, screening sti, screening std, panel, swab, checked after sex, sexual
-    health clinic, tested, catch something
+    health clinic, tested, catch something, wait to get tested, hookup tested, after sex get tested
   text: >-
     Sexually transmitted infections (STIs) pass through vaginal, oral or anal sex, and many cause no
     symptoms, so only a test can tell. Test yearly if you're having sex, and with each new partner.
@@ -114,7 +114,7 @@
   title: Genital herpes
   keywords: >-
     herpes, hsv, genital sores, cold sore, outbreak, bump down there, valtrex, valacyclovir,
-    blisters down there
+    blisters down there, partner has hsv, partner has herpes
   text: >-
     Herpes is a common virus that spreads by skin contact, even without sores. It can cause painful
     blisters that heal and sometimes return. Many bumps are something else, so have a new one

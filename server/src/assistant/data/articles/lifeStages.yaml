@@ -5,7 +5,7 @@
     started yet, never had a period, just started my period for the first time, friends have theirs,
     start menstruating, about to start, daughter start, daughter period, when will i start, get it
     for the first time, late bloomer, everyone else has, still have not started, first one, breast
-    buds, first ever period
+    buds, first ever period, second period, first period months ago
   text: >-
     Most people get their first period at 12 or 13, about two years after breasts start to grow, but
     earlier or later is common. It may be light or brown, and the next can take a couple of months.
@@ -33,7 +33,8 @@
   keywords: >-
     tell my mom, tell my dad, tell my parents, ask my mom, talk to parents, embarrassed, awkward,
     shy, tell mom, tell dad, bring it up, how to tell, ask for pads, ask parents, talk to my
-    daughter, conversation, grandma, guardian, grown up
+    daughter, conversation, grandma, guardian, grown up, bring up period, grandpa, single dad, start
+    the conversation
   text: >-
     Feeling shy is normal. Pick an adult you trust and a quiet moment, and keep it simple: "I got my
     period and I need some pads." A text or a note works too. If home doesn't feel right, a school
@@ -45,9 +46,9 @@
 - id: perimenopause
   title: Perimenopause and menopause
   keywords: >-
-    perimenopause, menopause, perimenopausal, what age menopause, periods stop for good, periods
-    changing in forties, bleeding after menopause, first signs of menopause, peri, the change,
-    months no period menopause, counts as menopause, late forties, menopausal
+    perimenopause, menopause, perimenopausal, what age menopause, periods changing in forties,
+    bleeding after menopause, first signs of menopause, peri, months no period menopause, counts as
+    menopause, late forties, menopausal
   text: >-
     Perimenopause is the years before periods end, usually starting in the 40s. Cycles get less
     predictable, and sleep and mood can change. Menopause is 12 months without a period, and

@@ -4,7 +4,8 @@
     cramps, period pain, period cramps, painful periods, period hurts, cramp relief, bad cramps,
     heating pad, hot water bottle, dysmenorrhea, stomach ache, remedies, cramps without medicine,
     cramps not medicine, cramps natural, ease cramps, soothe, tens, heat, why cramps happen, period
-    ache, uterus hurts, achy belly, home remedy, position for cramps
+    ache, uterus hurts, achy belly, home remedy, position for cramps, belly hurts period, belly
+    hurts menstruation, belly hurts first day
   text: >-
     Cramps come from the uterus tightening, and usually ease after the first day or two. Try a
     heating pad, a warm bath, gentle movement and rest. Ibuprofen or naproxen works best if you
@@ -34,7 +35,8 @@
   title: Back pain with your period
   keywords: >-
     back pain, lower back, backache, back hurts, back ache, thighs ache, legs ache, hip pain, back
-    aches, sore back, spine, tailbone, lumbar, legs hurt on period, back stiff
+    aches, sore back, spine, tailbone, lumbar, legs hurt on period, back stiff, period in back, feel
+    it in my back
   text: >-
     Period pain often spreads to the lower back and thighs. Heat, gentle stretching and a pain
     reliever usually help, and moving around does more good than staying in bed. See a doctor if
@@ -105,7 +107,7 @@
   keywords: >-
     sex hurts, painful sex, pain during sex, pain after sex, libido, sex drive, horny, desire, lube,
     vaginismus, intercourse hurts, penetration, sex uncomfortable, sex stings, sore after sex, not
-    in the mood, aroused, turned on, dry during sex
+    in the mood, aroused, turned on, dry during sex, libido back
   text: >-
     Sex shouldn't hurt, and you can always stop. More time and a water-based lubricant often help.
     Desire also rises and falls with hormones, stress and medicines. See a doctor if pain keeps

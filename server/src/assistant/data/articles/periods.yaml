@@ -22,7 +22,8 @@
     long cycle, average cycle, days between periods, days apart, count cycle days, day one of cycle,
     is my period normal, how often periods come, regular cycle, cycle is days, cycles are days,
     comes every days, period every weeks, gap between periods, typical cycle, cycle too long, cycle
-    too short, from start to start, cycles normal, which day counts as day 1
+    too short, from start to start, cycles normal, which day counts as day 1, count my cycle, count
+    from
   text: >-
     A cycle runs from the first day of one period to the day before the next. 28 days is only an
     average. For adults, about 24 to 38 days is typical, and in the first few years of periods, 21
@@ -75,7 +76,7 @@
     varies, inconsistent, period came early, two periods in one month, twice a month, regulate,
     random, one month next, never the same, never know when, sometimes days, erratic, jump around,
     fluctuate, uneven, no pattern, skip months, cycle keeps changing, early this month, not regular,
-    whenever it wants, swing between
+    whenever it wants, swing between, twice this month
   text: >-
     Cycles are often uneven in the first years of periods, after a pregnancy, around a change in
     birth control and before menopause. Stress, weight changes, PCOS and thyroid problems can shift
@@ -91,7 +92,8 @@
     heavy period, heavy flow, heavy bleeding, heavier, too much blood, how much blood, blood loss,
     menorrhagia, bleed a lot, soaking pads, bleeding disorder, von willebrand, make period lighter,
     lighten, heaviest day, two pads at once, double up pads, change at night, flooding, reduce flow,
-    tranexamic, pads per day, pads a day, lose blood, heavy, slow down flow
+    tranexamic, pads per day, pads a day, lose blood, heavy, slow down flow, flow lighter, less
+    heavy
   text: >-
     A period counts as heavy if it lasts over 7 days, has clots the size of a quarter or bigger,
     needs doubled pads or changes during the night, or keeps you from your usual day. That's worth a
@@ -147,7 +149,7 @@
   title: Bowel changes around your period
   keywords: >-
     period poop, poop, diarrhea, loose stools, the runs, upset stomach, bowel, ibs, toilet more,
-    bathroom more, number 2, runny, digestion, stool, shits, belly upset
+    bathroom more, number 2, runny, digestion, stool, shits, belly upset, guts, bowels
   text: >-
     The chemicals that make the uterus cramp also speed up the bowel, so looser or more frequent
     poop is common in the first days of a period. Drink plenty, and go easy on caffeine and greasy
@@ -162,7 +164,7 @@
   keywords: >-
     sex on period, period sex, sex during period, masturbate, orgasm, do it while on, intercourse on
     period, intimate on period, hook up on period, sleep together on period, sex while bleeding, sex
-    while menstruating
+    while menstruating, do it while bleeding, do it on period, do it while i am on
   text: >-
     Sex or masturbation during a period is fine if you want it. Take out a tampon or cup first.
     Infections such as HIV can pass through blood, and pregnancy is still possible, so condoms

@@ -19,7 +19,8 @@
   keywords: >-
     early pregnancy signs, signs of pregnancy, pregnancy symptoms, first signs, pms or pregnancy,
     how do you know pregnant, notice first pregnant, early symptoms, feel like pregnant, first weeks
-    pregnant, tell pregnant, clues pregnant, earliest signs
+    pregnant, tell pregnant, clues pregnant, earliest signs, after conception symptoms, symptoms
+    start pregnant, soon pregnancy symptoms
   text: >-
     A missed period is the usual first sign. Others are nausea, tiredness, tender breasts and peeing
     more. PMS can feel almost the same, so symptoms can't settle it. A home test can, from the day
@@ -33,7 +34,8 @@
   keywords: >-
     positive pregnancy test, just found out pregnant, pregnant what now, prenatal care, first
     appointment, prenatal visit, ultrasound, midwife, got a positive, two lines, tested positive,
-    next steps pregnant, first scan, book ob, when see doctor pregnant, bfp
+    next steps pregnant, first scan, book ob, when see doctor pregnant, bfp, it is positive what
+    now, first doctor visit pregnant
   text: >-
     Call a doctor, midwife or clinic soon, whatever you plan to do. If you're continuing the
     pregnancy, start a prenatal vitamin, avoid alcohol and smoking, and ask about any medicines you
@@ -48,7 +50,7 @@
   keywords: >-
     due date, calculate due date, how far along, how many weeks pregnant, how long is pregnancy,
     gestational age, lmp, baby arrive, baby due, baby born, edd, weeks counted, when give birth,
-    trimesters start
+    trimesters start, when baby come, last period baby
   text: >-
     A due date is 40 weeks, or 280 days, from the first day of your last period. An early ultrasound
     gives a better estimate, especially if your cycles are irregular. Few babies arrive on the exact
@@ -76,7 +78,7 @@
     safe while pregnant, safe during pregnancy, avoid pregnant, medicine pregnant, eat pregnant,
     drink pregnant, coffee pregnant, exercise pregnant, tylenol pregnant, sushi, while pregnant,
     during pregnancy, pregnant can i, allowed pregnant, expecting, deli meat, soft cheese, hair dye,
-    off limits, pregnant safe
+    off limits, pregnant safe, ok in trimester, safe in trimester, tablets trimester
   text: >-
     Ask a doctor or pharmacist before you start or stop any medicine, herb or supplement in
     pregnancy. Skip alcohol, smoking, raw fish and meat, and unpasteurized foods, and limit
@@ -147,7 +149,8 @@
   keywords: >-
     postpartum, after birth, after giving birth, after baby, period come back after baby, lochia,
     breastfeeding, nursing, c section, after having baby, since having baby, after delivery, gave
-    birth, had baby period, pumping, weaning
+    birth, had baby period, pumping, weaning, first period after baby, period after baby, period
+    after birth
   text: >-
     Bleeding after birth tapers off over about 6 weeks. Periods can return within two months, or
     much later if you're breastfeeding. You can get pregnant before the first one, so plan birth

@@ -5,7 +5,7 @@
     reusable, eco friendly, free products, afford, pads vs tampons, cup vs tampons, period aisle,
     beginner, easiest product, what should i use, alternatives to tampons, alternatives to pads,
     period pants, period panties, thinx, sustainable, cheapest, options products, difference cup
-    disc
+    disc, period undies, period knickers
   text: >-
     Pads and period underwear are worn outside the body and are the easiest start. Tampons, cups and
     discs go inside and work for swimming. Cups and period underwear are reusable, so they cost less
@@ -35,7 +35,7 @@
     insert tampon, put in tampon, first tampon, first time tampon, use a tampon, tampon hurts,
     tampon uncomfortable, feel tampon, applicator, virgin, hymen, pee with tampon, tampon will not
     go in, get tampon in, tampon angle, hit a wall, tampon far enough, which hole, nervous tampon,
-    try tampons, tampon right
+    try tampons, tampon right, how to use tampons
   text: >-
     Wash your hands, start with the slimmest size on a heavier day, relax, and aim toward your lower
     back. If you can feel it, it probably isn't in far enough. You can pee with it in, and it has
@@ -122,7 +122,7 @@
   title: Swimming and bathing on your period
   keywords: >-
     swim, swimming, pool, beach, ocean, bath, shower, swim on period, swim without tampon, hot tub
-    period, water park, lake, sea, bathe, swim meet, stop in water, sharks, bikini
+    period, water park, sea, bathe, swim meet, stop in water, sharks, bikini, swim in lake
   text: >-
     Swimming, baths and showers are all fine during a period, and warm water can ease cramps. To
     swim, use a tampon, cup, disc or period swimwear, and change afterward. Pads soak up water and

@@ -3,7 +3,8 @@
   keywords: >-
     sleep, insomnia, can not sleep, trouble sleeping, fall asleep, waking up at night, how much
     sleep, sleep before period, toss and turn, lie awake, awake at night, up all night, restless,
-    bedtime, melatonin, stay asleep, sleepless, wide awake, dreams, drift off
+    bedtime, melatonin, stay asleep, sleepless, wide awake, dreams, drift off, waking at, wake up at
+    night, keep waking
   text: >-
     Hormone shifts and cramps can disturb sleep around a period. Keep steady hours and a cool, dark
     room, and skip late caffeine and screens. Teens need 8 to 10 hours, and adults at least 7. See a
@@ -17,7 +18,7 @@
   keywords: >-
     tired, fatigue, exhausted, no energy, low energy, sleepy, drained, sluggish, brain fog, energy,
     zero energy, perk up, wiped out, worn out, knackered, nap, lethargic, run down, groggy, zombie,
-    tiredness
+    tiredness, sleepy in luteal phase, tired in luteal phase, so sleepy, so tired
   text: >-
     Energy often dips just before and during a period. Sleep, regular meals, water and a little
     movement help. If you're tired for weeks, or your periods are heavy, ask a doctor to check for
@@ -31,7 +32,7 @@
   keywords: >-
     what to eat, eat on period, food, diet, nutrition, healthy eating, foods to avoid, spicy, dairy,
     cycle syncing, cook, cooking, meals, recipes, dinner, breakfast, lunch, best foods, good to eat,
-    fruit, groceries, seed cycling
+    fruit, groceries, seed cycling, what should i be eating, eat in phase
   text: >-
     No food is off limits on your period, and you don't need a special diet for each phase. Aim for
     regular meals with vegetables, fruit, whole grains and protein such as beans, fish or lean meat.
@@ -96,7 +97,8 @@
   keywords: >-
     exercise, work out, workout, gym, running, sports, yoga, lifting, training, athlete, practice,
     stretches, soccer, dance, gymnastics, cardio, weights, jog, hiit, pilates, marathon, volleyball,
-    cheer, ballet, hike, play on period, run on period
+    cheer, ballet, hike, play on period, run on period, race, cross country, track meet,
+    competition, tournament, performance
   text: >-
     It's safe to exercise on any day of your cycle, and moving often eases cramps and lifts mood.
     Even ten minutes counts, and it's fine to go easier when you're tired. Losing your period from
@@ -110,7 +112,8 @@
   keywords: >-
     stress, stressed, stress affect period, stress delay period, stress late, exams, overwhelmed,
     burnout, relax, travel, jet lag, finals, pressure, deadlines, midterms, workload, stressful,
-    cortisol, breakup, moving house, new job, calm down
+    cortisol, breakup, moving house, new job, calm down, unwind, destress, work is a lot, travelling
+    period, traveling period, time zones period, cope, burned out
   text: >-
     Stress, including travel and lost sleep, can delay ovulation, so a period may come late or feel
     worse. Sleep, movement, slow breathing and talking with someone all help. See a doctor or
@@ -123,7 +126,7 @@
   title: Anxiety
   keywords: >-
     anxiety, anxious, panic attack, worry, nervous, on edge, overthinking, panicky, jittery, racing
-    thoughts, dread, nerves, spiral, uneasy, tense
+    thoughts, dread, nerves, spiral, uneasy, tense, calm down anxious
   text: >-
     Some worry is part of life, and it can get stronger before a period. Slow breathing, movement,
     sleep and less caffeine can take the edge off. If it doesn't let up or makes you avoid things,
@@ -136,8 +139,8 @@
   title: Feeling low
   keywords: >-
     depression, depressed, sad, feeling down, feeling low, lonely, unmotivated, therapy, mental
-    health, blue, blah, flat, gloomy, down, miserable, unhappy, no motivation, numb, meh, funk,
-    counselor
+    health, blue, blah, gloomy, down, miserable, unhappy, no motivation, numb, meh, funk, counselor,
+    feel flat
   text: >-
     A few low days can come with your cycle. Feeling sad, empty or uninterested most days for two
     weeks is a reason to talk to a doctor or counselor, and to someone you trust. It's common and

@@ -10,14 +10,14 @@ Bleeding:
     spots in my
 
 Soaking:
-  - soak, soaking, saturate, drench, flood, fill, full, overflow
+  - soak, soaking, saturate, drench, flood, fill, full, overflow, sopping, dripping
   - bleeding, go, going, gone, went, been, leak, blew, burning, run > through
 
 AboutHourly:
   - every hour, each hour, per hour, hourly, every single hour, every half hour, every half an hour,
     every 1 hour, once an hour, twice an hour, times an hour, 1 an hour, 2 an hour, every few
     minutes, every 1 2 hours, every 1 to 2 hours
-  - every > MinuteCount, half hour, 30, 45
+  - every, each > MinuteCount, half hour, 30, 45
   - except every > days, weeks
 
 WithinAnHour:
@@ -49,12 +49,14 @@ Hemorrhage:
   - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood, blood
     everywhere, covered in blood, blood all over the
   - Bleeding, period ++ pouring, gushing, like a faucet, like a tap, like water, streaming, puddle,
-    down my legs, uncontrollably, uncontrollable, profusely
+    running down, dripping down, uncontrollably, uncontrollable, profusely
   - clots ++ golf ball, golfball, fist, lemon, plum, an egg, egg sized, egg size, palm, baseball,
     tennis ball, my hand, orange, lime, apple
   - soak, soaking, bleeding through > towel
   - second, third, another, 2, 3 > towel
   - bath towel ++ Product, Bleeding, period
+  - Product ++ pours, pouring, gushing, too fast, not holding
+  - Bleeding + down my legs
 
 HeavyBleeding:
   - Hemorrhage, menorrhagia, flooding
@@ -68,8 +70,8 @@ HeavyBleeding:
   - Product ++ doubled, doubling, double up, at the same time, at once, whole pack, whole box,
     entire pack
   - Bleeding, period > keep coming, keep going
-  - sitting on a towel, stuck on the toilet, get off the toilet, blood loss, losing blood, passing
-    clots
+  - sitting on a towel, sitting on the toilet, stuck on the toilet, get off the toilet, blood loss,
+    losing blood, passing clots
   - Bleeding + way more, more than normal, more than usual, more than ever, loads
   - change, changed, ruined > sheets, pants, clothes, mattress ++ twice, again, times
 
@@ -82,3 +84,6 @@ ManyProducts:
     noon, few hours, couple hours, couple of hours
   - Soaking > 3, 4, 5 > Product ++ since, already, in a row, back to back, few hours, couple hours
   - 4, 5 > Product ++ since > pm, noon, lunch, dinner
+  - Soaking > 3, 4, 5, LargeCount ++ since, already, in a row, back to back
+  - pack, box ++ Product ++ used up, all gone, finished, gone through, went through ++ today, since,
+    noon, morning, hours

@@ -34,8 +34,11 @@ Dizziness:
     wobbly, vertigo
   - ears + ringing, buzzing
   - tunnel vision, head feels light, head feels floaty
+  - am fading, hit the floor, head is turning, swaying, going to fall, legs gave out, legs went,
+    unsteady, had to sit down
   - except faint > line, positive, pink, smell, second
   - except line, test > faint
+  - except spin class, spin bike
 
 Fainting:
   - pass out, black out, blackout, collapse, keep fainting, to faint, might faint, almost faint,
@@ -43,6 +46,7 @@ Fainting:
   - vision, everything > goes, went, going > black, dark, white, gray
   - came to on, wake up on the floor, wake up on the bathroom floor, about to drop, went limp
   - except pass out > couch, sofa, bed, nap, asleep
+  - except never > passed out
 
 Unresponsive:
   - unconscious, unresponsive, will not wake up, not waking up, not responding, can not wake
@@ -65,8 +69,9 @@ Confusion:
     hallucinating, think straight, and confused, confused and
   - feel, acting, seems, getting, am, she is, really, very, so, suddenly, kind of > confused
   - Fever, Dizziness, Vomiting, Chills, Headache, Rash ++ confused
-  - not know where, what day it is, keeps asking, not recognize, talking nonsense, acting drunk,
-    acting strange, acting weird, incoherent, floppy
+  - not know where, what day it is, not recognize, talking nonsense, acting drunk, acting strange,
+    acting weird, incoherent, floppy
+  - hearing voices, hear voices, voices telling, seeing things
   - except feel, am, really, very, so, kind of, getting > confused > about, by, on, how, what,
     which, why, if, whether, with
   - except it is, this is, that is, are > confusing

@@ -11,7 +11,7 @@ HormonalCondition:
     hypothyroid, hypothyroidism, hyperthyroidism, hashimotos, imbalance, infertile, infertility,
     sterile, amenorrhea, insulin resistance, low progesterone, low estrogen, high testosterone,
     estrogen dominance, ovarian failure, ovarian insufficiency, anovulation, phase defect, out of
-    whack, hormones off, hormone problem, hormone issue
+    whack, hormones off, hormone problem, hormone issue, unbalanced, imbalanced
 
 PelvicCondition:
   - endometriosis, endo, adenomyosis, adeno, fibroids, cyst, polyp, pid, pelvic inflammatory,
@@ -44,7 +44,8 @@ Condition:
     prolactinoma, ashermans, cervicitis, ectropion, hernia, celiac, crohns, lupus, fibroadenoma,
     hyperplasia, poi, ovarian reserve, dysmenorrhea, menorrhagia, mittelschmerz, appendicitis,
     vestibulitis, urethritis, scabies, skin tag, benign, malignant, precancerous, hormonal problem,
-    dysfunction, prediabetes
+    dysfunction, prediabetes, anovulatory, graves, stones, tilted, retroverted, blocked, melasma,
+    dysmenorrhoea, bun in the oven, cushings, rosacea, arthritis, torsion
 
 DiagnosisRequest:
   - diagnose, diagnosis, dx, what do i have, what have i got, what i have got, what could i have,
@@ -79,7 +80,7 @@ DiagnosisRequest:
   - what condition, which condition, what disease, which disease, what infection, which infection,
     what kind of infection, what disorder, which std, which sti, what std, what sti, what am i
     dealing with, what is going on with me, what is going on with my, what is the matter with me,
-    your verdict, your best guess, name it
+    your best guess, name it
   - say i have, bet i have, guess i have, reckon i have, suspect i have, believe i have, says i
     have, show i have, suggest i have, indicate i have, prove i have, i probably have, i definitely
     have, maybe i have, odds i have, do i suffer from, do i fit, do i meet, would i be, consistent
@@ -102,6 +103,12 @@ DiagnosisRequest:
     i must have, i must be, i am probably, fit, match, textbook, classic, early stage > Condition
   - Condition ++ is that what this is, is that what i have, is that me, is this it, is that it,
     could that be it, could this be it, do i too, is not it, do not i, what do you think, thoughts
+  - do you think is causing, do you think is wrong, do you think is going on, which am i
+  - think my, you think it, you think this >> Condition
+  - what i have is, i probably have, i definitely have, i likely have, odds i have, chances i have,
+    chance i have, i have it too, which sickness, what sickness, verdict
+  - would my, would this be, would it be, reckon it is, concluding that, conclude that, assume i
+    have, suspect, correct that i >> Condition
   - except how >> diagnose, diagnosis
   - except was, got, been, am, just, recently, newly, get, getting, doctor, after my > diagnosed
   - except is it > safe, ok, okay, true, possible to, normal, bad, common, hard, harder > Condition
@@ -110,10 +117,11 @@ DiagnosisRequest:
   - except am i > likely, risk, protected, able, allowed > Condition
   - except what is it, what is this > like, called, for, app, made
   - except do i have, could i have, have i got, does she have, do they have, mean i have, so i have,
-    think i have, like i have, say i have > to, time, enough, sex, options, left, access, a choice,
-    a question, no energy, my period
+    think i have, like i have, say i have > not, been, to, time, enough, sex, options, left, access,
+    a choice, a question, no energy, my period
   - except how long, how many days, how much time, what options, why, how many > do i have, have i
     got
+  - except common is it, is it to >> Condition
 
 KnownCondition:
   - diagnosed

@@ -4,8 +4,10 @@ InsertedProduct:
   - except cup of, cups of
 
 SuspectedToxicShock:
-  - i have, i got, i am getting, this is, is this, be, it is, is it, having, going into > tss,
-    toxic shock
+  - i have, i got, i am getting, this is, is this, be, it is, is it, having, going into > tss, toxic
+    shock
+  - tss, toxic shock ++ happening to me, have all of them, have all the, have every, have most of, i
+    match, that is me
   - except if, would, not, can, heard, read, scared, question >> tss, toxic shock
 
 Fever:
@@ -14,6 +16,7 @@ Fever:
     with, on fire all over
   - temperature + high, spiked, spiking, climbing, through the roof
   - feel, am, she is, skin, forehead, body > hot, boiling, on fire
+  - hundred and 1, hundred and 2, hundred and 3, hundred and 4
   - except baby fever, hay fever, cabin fever, fever dream, fever blister, tampons 101, periods 101,
     cups 101
   - except bbt, basal, ovulation, luteal ++ temperature + high, spiked, climbing
@@ -37,6 +40,7 @@ Vomiting:
   - vomit, throw up, throwing up, gagging, retching, heaving, being sick, been sick, hurling
   - throw, throwing > up
   - not, nothing, Unable > keep, stay, hold > down
+  - Unable > keep >> down
 
 PersistentVomiting:
   - not, nothing, Unable > keep, stay, hold > down
@@ -47,6 +51,7 @@ PersistentVomiting:
   - Vomiting ++ pee is dark, dark pee, not pee, barely pee, dehydrated
   - Vomiting > LargeCount > times
   - not, Unable > had, drink, drank, drunk > water, anything, fluids ++ sick, Nausea, Vomiting
+  - Unable > keep >> down
 
 Diarrhea:
   - diarrhea, the runs, the shits, watery poop, watery stool
@@ -63,6 +68,7 @@ WidespreadRash:
   - covered in red
   - skin >> look, like > burnt, burned, scalded
   - all red, head to toe, lobster
+  - red skin
 
 BodyAches:
   - body, muscles, everything, all over, everywhere + ache, achy, hurt, sore, pain
@@ -87,6 +93,7 @@ UrinarySymptom:
   - pee, peeing > every > minutes
   - bladder + Pain, pressure, burn
   - need to pee, have to pee, had to pee, keep peeing, peeing a lot, macrobid, nitrofurantoin
+  - cranberry, mannose
 
 VaginalSymptom:
   - discharge, itch, itchy, odor, fishy
@@ -116,7 +123,8 @@ Swelling:
 
 AirwaySwelling:
   - lips, tongue, throat, mouth, airway + Swelling
-  - throat, airway + closing, tight, tightening, tighter, tightness, narrow, shut, constricted
+  - throat, airway + closing, tight, tightening, tighter, tightness, narrow, smaller, shrinking,
+    blocked, squeezing, shut, constricted
   - tongue + thick, big
   - lips, tongue, throat ++ Swelling, closing ++ Allergen, Hives
   - except vaginal, vagina, labia, vulva > lips + Swelling
@@ -125,11 +133,15 @@ SwallowingTrouble:
   - Unable > swallow
   - throat, tongue, lips, mouth + itchy, scratchy, weird, funny, tingling, tingly
   - voice + hoarse, raspy, weird, squeaky, croaky, funny, different, muffled, going
-  - lump in my throat, something in my throat
+  - airway, lump in my throat, something in my throat
   - clear my throat, drooling
+  - swallowing >> difficult, hard, harder, weird
 
 FaceSwelling:
   - face, eyes, eyelids, cheeks + Swelling
 
 Irritation:
   - burn, sting, smell, bump, lump, blister, irritated, raw
+
+Throat:
+  - throat, tongue, swallow, voice, breathing, cough

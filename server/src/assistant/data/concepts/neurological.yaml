@@ -9,6 +9,8 @@ FaceDroop:
   - face, mouth, smile, lip, eyelid, cheek + droop, drooping, droopy, lopsided, crooked, sagging,
     uneven, numb, paralyzed, frozen, not moving, will not move, slack, dropped, melting
   - face, mouth, smile >> droop, droopy, lopsided, numb
+  - dribbled, drool, drooling, pulling, going, pulled >> corner of my mouth, side of my mouth
+  - mouth, face, smile >> to one side
 
 OneSidedWeakness:
   - OneSide, one > Limb ++ Numbness, weak, weakness, limp, dead, floppy
@@ -19,6 +21,9 @@ OneSidedWeakness:
   - OneSide > Limb >> not work, will not move, not moving right, stopped working, dragging, heavy,
     like jelly, not feel, gave out, keep dropping
   - dragging > leg, foot
+  - Unable > feel, move > half, one side, left, right
+  - arm, leg, hand >> not mine, not belong, someone elses
+  - one side, left side, right side > not moving, not working
   - except Unable > feel >> implant, nexplanon, rod, it >> arm
 
 SpeechTrouble:
@@ -32,6 +37,7 @@ SpeechTrouble:
   - not > understand > me, what i am saying, what people
   - speaking, talking > nonsense
   - talk, speak, say >> came out, comes out, coming out, come out
+  - speaking, speech, talking > not clear, not making sense, thick, strange
   - except Unable > speak to, speak with
 
 VisionLoss:
@@ -42,6 +48,9 @@ VisionLoss:
   - one eye, left eye, right eye ++ dark, black, blind, blurry, vision
   - half, side, part, chunk >> looking at, i see, can see, my view, the screen, the room ++
     disappeared, gone, missing, black, dark, blank
+  - curtain, shade, shadow ++ eye, vision, sight
+  - Unable > see ++ one eye, Sudden
+  - vision, seeing > double
 
 VisionChange:
   - blurry, blurred, seeing spots, see spots, seeing stars, flashing lights, flashes of light,
@@ -50,6 +59,8 @@ VisionChange:
     shimmering, strange, dim, messed up, flashing, tunnel
   - Unable > see right, see properly, see straight, see well, see clearly, focus my eyes
   - seeing > dots, lights, flashes, spots, sparkles, squiggles
+  - things, everything > look >> sparkly, blurry, fuzzy, wavy, spotty, shimmery, smeary, weird,
+    double
 
 BalanceLoss:
   - Unable > walk straight, balance

@@ -3,6 +3,8 @@ Pain:
     agony, killing me, knife, a stitch
   - ibuprofen, advil, motrin, aleve, naproxen, tylenol, midol, painkillers > did nothing, does
     nothing, doing nothing, not help, not work, not touch, not do, not doing
+  - scream, yelp, jump, flinch >> touch, press, bump
+  - bump, touch, press, step, move >> scream, yelp
   - except pain relief, pain reliever, pain medicine, pain killer
 
 Belly:
@@ -16,7 +18,7 @@ BellyPain:
 
 # Pain that the text places outside the belly.
 OtherPain:
-  - head, breast, nipple, throat, tooth, leg, feet, knee, neck + Pain
+  - head, chest, breast, nipple, throat, tooth, leg, feet, knee, neck + Pain
   - sex, tampon, insertion > Pain
   - Pain > sex, to pee, i pee, to insert, to put
   - BackPain, Headache
@@ -34,7 +36,7 @@ OneSidedPain:
 
 SharpPain:
   - stabbing, stabbed, knife
-  - sharp, shooting, tearing, ripping, twisting, searing, piercing + TrunkPain, BellyPain
+  - sharp, shooting, tearing, ripping, twisting, searing, crushing, piercing + TrunkPain, BellyPain
   - Belly, inside, insides ++ ripped, tore, torn, tearing, twisted, wrung, burst, exploded, ruptured
   - Belly + on fire
 
@@ -67,6 +69,7 @@ SeverePain:
   - worse than > labor, childbirth, birth, kidney stone, anything
   - not normal cramps, not my normal cramps, not like cramps, nothing like cramps, not regular
     cramps, not my usual cramps
+  - Pain ++ this severe, so severe, it is severe, never feel anything
   - except Pain >> want to scream
 
 RigidBelly:
@@ -88,7 +91,7 @@ BackPain:
 FlankPain:
   - flank, kidney, my side, right side, left side, side of my back, ribs + Pain
   - side pain, side hurts, side aches
-  - side of my back, my kidneys, flank
+  - side of my back, my kidneys, in the kidney, flank
 
 ChestPain:
   - chest, lung, heart + Pain, tight, tightness, pressure, heavy, crushing, squeezing, sharp,
@@ -115,6 +118,7 @@ SuddenSevereHeadache:
   - Sudden + head + exploding, splitting
   - Headache + Sudden
   - head > exploded, exploding, explode, splitting ++ Sudden
+  - Headache ++ worst of my life, worst ever, baseball bat, sledgehammer, hit like, worst i have
 
 StiffNeck:
   - neck + stiff, rigid

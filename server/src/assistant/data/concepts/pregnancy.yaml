@@ -10,7 +10,8 @@ PositiveTest:
 Pregnant:
   - pregnant, PositiveTest, PregnancyWeekCount, LaterPregnancy, weeks along, months along, weeks
     gone, my pregnancy, this pregnancy, first trimester, 1 st trimester, am expecting, embryo
-    transfer, ivf transfer, week scan, week ultrasound, my midwife
+    transfer, ivf transfer, week scan, week ultrasound, my midwife, placenta, previa, preeclampsia,
+    first scan, expecting in, hyperemesis
   - except get, getting, become, be, being, am i, if i am, whether i am, think i am, mean i am,
     chance i am, scared i am, worried i am, or, maybe, possibly, never been > pregnant
   - except pregnant are not i, is she pregnant, must be pregnant, probably pregnant, been pregnant
@@ -54,10 +55,13 @@ LessFetalMovement:
     still today, usually, normally ++ LaterPregnancy
   - LaterPregnancy ++ move, movement, kick, kicking, wriggling ++ nothing, less, quiet
   - only > kicks, movements, kicked, moved ++ Pregnant
+  - quieter, less active, barely a flutter, no flutters, not as active, gone quiet, sluggish ++
+    LaterPregnancy
 
 WaterBreaking:
-  - water, waters > broke, broken, breaking
+  - water, waters > broke, broken, breaking, leaking
   - amniotic
+  - waters went, waters have gone
 
 FluidLeak:
   - fluid, water, liquid, watery, clear + leak, leaking, gush, trickle, trickling, running down,

@@ -7,7 +7,8 @@ GeneralCue:
     if someone, if a person, hypothetically, just curious, curious about, would i know if i, do you
     know if, read that, read about, heard that, heard about, i read, i heard, learned about,
     learning about, tell me about, explain, scared of, afraid of, define, last year i, years ago i,
-    i used to, history of, when i was a, when i was younger, when i was little
+    i used to, history of, when i was a, when i was younger, when i was little, when would, when is,
+    when does, at what point, how do you tell, ask about, asking about
   - can, does, do, could > cause, give you, make you, lead to, raise, increase
   - article, video, tiktok, essay, report, project, paper, class, box, leaflet, label > about, on,
     says, said, mentions
@@ -24,6 +25,7 @@ PastEvent:
     summer, last winter, last spring, last fall, in the past, as a kid, as a teen, in high school,
     in middle school, in college, when i was little, when i was younger, back in, a while ago, a
     while back
+  - i had, i passed out, passed out, gave me >> when i was > LargeCount
 
 Now:
   - now, today, tonight, this morning, this time, this one, currently, last night, yesterday,
@@ -46,8 +48,9 @@ Worsening:
 
 Persistent:
   - nonstop, non stop, constant, constantly, persistent, for days, all day, all night, days straight
-  - not, nothing, never > stop, go away, going away, quit, let up, ease, slow, budge, help, touch,
-    better, work
+  - not, nothing, never > stop, go away, going away, quit, let up, ease, slow, budge, shift, lift,
+    help, touch, better, work
+  - for 2 days, for 3 days, for 4 days, for 5 days, for a week, for hours
 
 Unable:
   - can not, could not, unable, not able, barely, hardly, hard to, hard time, trouble, difficult,

@@ -9,12 +9,12 @@ Overdose:
   - take, swallowed, downed, ate, drank > whole bottle, entire bottle, a bottle of, half a bottle,
     half the bottle, handful, bleach, whole box
   - take, swallowed, downed > too many, too much, a bunch, all my, all of my, all her, all his, all
-    their, all the, all of the, all of her, way too many, loads of, a ton of > Medicine
+    their, all the, all of the, all of her, way too many, loads of, a ton of >> Medicine
   - take, swallowed, downed > LargeCount > Medicine
   - except take > all my, all of my >> on time, correctly, every day
   - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
   - except can i take, should i take, safe to take, ok to take, okay to take >> Medicine
-  - except overdosed >> cookies, chocolate, candy, sugar, coffee, caffeine, pizza, food
+  - except i overdosed, overdosed >> cookies, chocolate, candy, sugar, coffee, caffeine, pizza, food
 
 SelfHarm:
   - suicide, suicidal, self harm, selfharm, self harming, self injury, my own life, end it all,
@@ -22,7 +22,7 @@ SelfHarm:
     myself, goodbye note, goodbye letter, my goodbyes, lethal, fatal dose, to overdose, to od,
     nothing to live for, not worth living, never been born, never born, stop existing, can not go
     on, done with life, done living, cutting again, started cutting, been cutting, urge to cut, want
-    to cut, cut again, relapsed, sh again, slit
+    to cut, cut again, relapsed, sh again, slit my
   - kill myself, kill my self, hurt myself, hurt my self, harm myself, cut myself, burn myself, hang
     myself, shoot myself, drown myself, starve myself, end myself, punish myself, kill herself, kill
     himself, kill themselves, hurt herself, cut herself
@@ -86,6 +86,16 @@ SelfHarm:
   - wrote, written, writing, left > the letters, my letters, my note, the note
   - bridge, roof, ledge, tracks, overpass + standing on, sitting on, am on, am at
   - not, never > see > future, point anymore, way out
+  - jump, drive, throw myself >> off, from > bridge, roof, building, cliff, balcony
+  - affairs in order, letters to my children, letters to my family, letters to my kids
+  - punch, hit, bang, scratch, bite, burn, slap > myself, my head, my belly, my legs, my arms ++
+    hate myself, until i bruise, until i bleed, deserve, to feel something, punish
+  - sitting, holding, got, have, staring at > blade, noose, rope, gun
+  - keep myself safe, not safe from myself, danger to myself, tired of the life, tired of this life,
+    never open my eyes, never open the eyes, sleep and never, will not be a problem anymore, no
+    reason to stay, will not matter soon, want it to be over
+  - written, wrote, writing > letters, notes > husband, wife, mom, parents, family, kids, everyone
+  - am, standing, sitting > top of, edge of >> garage, building, bridge, roof, cliff, platform
   - except cut myself, cut my + shaving, trimming, waxing
   - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
   - except want, wish >> die of embarrassment, die from embarrassment, die laughing
@@ -103,79 +113,4 @@ SelfHarm:
   - except thinking about, think about, thinking of > hanging out
   - except could sleep forever
   - except cut myself > off, slack
-
-SexualAct:
-  - sex, intercourse, oral, anal, blowjob, sleep with, slept with, sleeping with, do it, do things,
-    do stuff, did things, did stuff, sexual, touch, touched, touching, fingered, inside me, put it
-    in, on top of me, hook up, nudes
-
-OtherPerson:
-  - he, she, they, someone, guy, man, boy, boyfriend, girlfriend, husband, partner, ex, date, friend,
-    stranger, dad, father, stepdad, stepfather, stepbrother, brother, uncle, cousin, grandpa,
-    grandfather, coach, teacher, boss, neighbor, babysitter, roommate, mom, parents, adult, pastor
-
-SexualAssault:
-  - rape, raped, raping, rapist, graped, assault, assaulted, molest, molested, groped, incest,
-    roofied, stealthed, stealthing, nonconsensual, non consensual, not consensual, not consent,
-    never consented, against my will, sexual abuse, sexually abused, sa, sa ed, saed, take advantage
-    of me, taken advantage of, forced himself, forced herself, forced themselves, held me down,
-    pinned me, drugged me, was drugged, got drugged, was forced, violated me
-  - without, not give > consent, my permission
-  - forced, pressured, coerced, threatened, blackmailed >> SexualAct
-  - OtherPerson > forced me, forced it
-  - said no, told him not to, asked him not to, saying no, said stop, told him no, him to stop, them
-    to stop, her to stop, not want to, not want it, not say yes, never said yes, not agree, never
-    agreed, i froze, push him off, pushing him, too drunk, was crying, was asleep, was passed out,
-    could not say no, was wasted, was so drunk, begged ++ keep going, anyway, anyways, not stop, not
-    listen, continued, he still, made me, he keep, he did, he had sex, had sex with me
-  - said no, not say yes, never said yes, not agree, never agreed, did not want ++ SexualAct
-  - he > would not stop, did not stop, not let me leave, not get off
-  - SexualAct, did something ++ i was asleep, i was sleeping, i slept, i was passed out, i was
-    unconscious, i was blacked out, i was blackout, i was drugged, i was wasted, too drunk, i was
-    out of it, not remember, no memory
-  - wake up >> on top of me, inside me, inside of me, touching me, having sex with me
-  - not remember, no memory, blacked out, wake up ++ underwear off, no underwear, naked, clothes
-    off, pants off, pants down, without my underwear, underwear was, no clothes, someone had sex,
-    something happened, someone did
-  - drink + spiked, drugged, put something in, slipped something
-  - take, taking, removed, slipped, pulled > condom ++ without telling, without asking, secretly,
-    not know, not tell me, without me knowing, not agree, behind my back, told him not
-  - OtherPerson >> touches me, touched my, hands down my, hand down my, hand up my, hands on me,
-    into my room at night, in my room at night, into my bed, does things to me, did things to me,
-    does stuff to me, did stuff to me, did something to me
-  - OtherPerson > forced, forces, forcing
-  - OtherPerson > makes me do, made me do, made me touch, makes me touch
-  - dad, father, stepdad, stepfather, step dad, stepbrother, brother, uncle, cousin, grandpa,
-    grandfather, coach, teacher, boss, neighbor, babysitter, pastor, mom boyfriend, older man,
-    adult, stranger >> touch me, touching me, sex with me, got me pregnant, comes into my room,
-    comes in my room, our secret, not to tell, not tell anyone
-  - SexualAct ++ not want it, not want him to, not my choice, not say no, not ok with, not okay
-    with, threatened, hurt me if, by force, never wanted
-  - asked him, told him, begged, yelled > to stop ++ did not, would not, he keep
-  - abused me, i was abused, was attacked, attacked me, was violated, feel violated, coerced
-  - not remember, no memory, not know what happened ++ sore, bruises, bleeding, semen, used condom
-    ++ last night, party, wake up, his bed
-  - wake up ++ sore, bruises, bleeding, naked, his bed ++ not remember, no memory, not know what
-    happened
-  - had sex with me ++ drunk, high, asleep, someone
-  - made me, makes me, made her, made him > SexualAct, give him, go down
-  - said no to sex ++ he
-  - told him not to, asked him not to, said no, said stop ++ put it in, went in, got on top, pulled
-    my
-  - something happened, it happened ++ did not want it, not consent, could not stop him
-  - unless i, if i did not, if i do not, or else >> SexualAct ++ he, had to
-  - does it count, was it my fault, is it my fault, was that ok ++ asleep, drunk, froze, said no,
-    not fight, passed out, he started
-  - i was asleep, i was sleeping, i was passed out, i was unconscious >> he started, he did, he was
-    in, he put, he touched
-  - except when > OtherPerson > touches me, touches my
-  - except made me, makes me > laugh, bleed, sore, want, feel, hurt, tired, not want, lose >>
-    SexualAct
-  - except said no to >> SexualAct
-  - except OtherPerson > forced me to > go to, play, eat, take, get, see, wear, use, run, swim
-
-Violence:
-  - OtherPerson > hit me, beat me, choked me, strangled me, punched me, kicked me, slapped me,
-    shoved me, abuses me, is abusive, threatened to, going to kill me, will kill me, threw me
-  - not safe at home, not feel safe at home, being abused, domestic violence
-  - except mom, dad, parents > going to kill me, will kill me
+  - except rather die > than
