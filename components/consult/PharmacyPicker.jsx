@@ -10,9 +10,9 @@ import Button from '@/components/ui/button';
 import Card from '@/components/ui/card';
 import Chip from '@/components/ui/chip';
 import EmptyState from '@/components/ui/empty-state';
-import Input from '@/components/ui/input';
 import ListGroup from '@/components/ui/list-group';
 import RadioRow from '@/components/ui/radio-row';
+import SearchInput from '@/components/ui/search-input';
 import { usePharmacySearch } from '@/hooks/pharmacies/usePharmacies';
 import { typedPharmacySchema } from '@/schemas/consult';
 
@@ -44,14 +44,7 @@ function PharmacySearch({ currentPharmacy, onSelect }) {
 
 	return (
 		<>
-			<Input
-				aria-label={t('searchLabel')}
-				placeholder={t('searchLabel')}
-				inputMode="search"
-				autoCorrect={false}
-				value={searchText}
-				onChangeText={setSearchText}
-			/>
+			<SearchInput label={t('searchLabel')} value={searchText} onChangeText={setSearchText} />
 			<QueryView query={query}>{renderResults}</QueryView>
 		</>
 	);

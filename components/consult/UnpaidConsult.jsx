@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { discardConsult } from '@/api/consults';
 import Screen from '@/components/layout/Screen';
 import OfflineNotice from '@/components/network/OfflineNotice';
-import Button from '@/components/ui/button';
+import OnlineButton from '@/components/network/OnlineButton';
 import Notice from '@/components/ui/notice';
 import { useConsultPayment } from '@/hooks/consults/useConsultPayment';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatPrice } from '@/lib/formatPrice';
 
 import IntakeSummary from './IntakeSummary';
@@ -19,17 +18,15 @@ import RequestButton from './RequestButton';
 export default function UnpaidConsult({ consult }) {
 	const { t } = useTranslation(undefined, { keyPrefix: 'consult' });
 	const goBack = useGoBack();
-	const isOnline = useIsOnline();
 	const { startPayment, isPaying, failureMessage } = useConsultPayment();
 	const { id, reason, intake, pharmacy, priceCents } = consult;
 
 	const footer = (
 		<>
 			{failureMessage ? <Notice tone="danger" message={failureMessage} className="p-3" /> : null}
-			<Button
+			<OnlineButton
 				label={t('pay', { price: formatPrice(priceCents) })}
 				isLoading={isPaying}
-				disabled={!isOnline}
 				onPress={() =>
 					startPayment({ id, reason, intake, pharmacy, expectedPriceCents: priceCents })
 				}

@@ -7,6 +7,7 @@ import ConsultChat from '@/components/consult/ConsultChat';
 import PrescriptionCard from '@/components/consult/PrescriptionCard';
 import RequestButton from '@/components/consult/RequestButton';
 import Screen from '@/components/layout/Screen';
+import Badge from '@/components/ui/badge';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import Text from '@/components/ui/text';
@@ -47,6 +48,9 @@ export default function DoctorChat({ consult }) {
 			isScrollable={false}
 			actions={<Button variant="ghost" label={t('intake')} onPress={() => openScreen('intake')} />}
 		>
+			{consult.intake.redFlags.length > 0 && (
+				<Badge tone="danger" label={t('redFlagReminder')} className="mx-4 mb-2 items-center" />
+			)}
 			{consult.status === 'active' && (
 				<View className="flex-row flex-wrap gap-2 border-b border-border px-4 pb-3">
 					<Button

@@ -114,7 +114,7 @@ export function useConsultMutation(sendRequest, options) {
 }
 
 /**
- * @param {string | null} reference
+ * @param {string | null} reference A reference or its first characters.
  * @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Schemas['BilledConsult'][]>}
  */
 export function useBilledConsults(reference) {

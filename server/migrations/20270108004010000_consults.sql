@@ -26,7 +26,7 @@ CREATE TABLE consults (
 
 CREATE INDEX ON consults (user_id);
 CREATE INDEX ON consults (doctor_id, status);
-CREATE INDEX ON consults (reference);
+CREATE INDEX ON consults (reference text_pattern_ops);
 CREATE INDEX ON consults (paid_at) WHERE status = 'waiting';
 
 CREATE TABLE chat_messages (

@@ -148,7 +148,8 @@ paths:
           schema: { type: integer, minimum: 1, maximum: 9007199254740991 }
         - name: reference
           in: query
-          schema: { type: string, pattern: '^[0-9A-Fa-f]{8}$' }
+          description: A reference or its first characters.
+          schema: { type: string, pattern: '^[0-9A-Za-z]{1,8}$' }
         - name: limit
           in: query
           schema: { type: integer, minimum: 1, maximum: 100, default: 25 }

@@ -110,7 +110,7 @@ export async function listBilledConsults(database, { cursor, reference, limit })
 			paid_at AS "paidAt"
 		FROM consults
 		WHERE status <> 'pending_payment' AND ($1::bigint IS NULL OR serial_number < $1)
-			AND ($2::text IS NULL OR reference = upper($2))
+			AND ($2::text IS NULL OR reference LIKE upper($2) || '%')
 		ORDER BY serial_number DESC LIMIT $3`,
 		[cursor, reference, limit + 1],
 	);

@@ -144,6 +144,17 @@ describe('an admin', () => {
 		]);
 	});
 
+	it('matches the start of a reference in any letter case', async () => {
+		const { id, reference } = await fetchConsult(await createWaitingConsult(server));
+		const admin = await createAdmin();
+
+		const { body } = await admin.request
+			.get('/admin/consults')
+			.query({ reference: reference.slice(0, 7).toLowerCase() });
+
+		expect(body.consults).toMatchObject([{ id }]);
+	});
+
 	it('pages through paid consults, newest first', async () => {
 		const older = await createWaitingConsult(server);
 		await completePayment(server, await createUnpaidConsult(server), 'declined');

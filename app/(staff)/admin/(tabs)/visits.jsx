@@ -3,61 +3,46 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import BilledConsultCard from '@/components/consult/BilledConsultCard';
-import ItemList from '@/components/layout/ItemList';
 import TabScreen from '@/components/layout/TabScreen';
-import QueryView from '@/components/network/QueryView';
-import Button from '@/components/ui/button';
+import PagedList from '@/components/network/PagedList';
 import EmptyState from '@/components/ui/empty-state';
-import Input from '@/components/ui/input';
+import SearchInput from '@/components/ui/search-input';
 import { useBilledConsults } from '@/hooks/consults/useConsults';
 
-const REFERENCE_PATTERN = /^[0-9a-f]{8}$/i;
+const REFERENCE_LENGTH = 8;
 
 export default function AdminVisitsScreen() {
 	const { t } = useTranslation(undefined, { keyPrefix: 'consult.admin' });
-	const [searchText, setSearchText] = useState('');
-	const reference = REFERENCE_PATTERN.test(searchText) ? searchText : null;
-	const query = useBilledConsults(reference);
-	const emptyKey = searchText === '' ? 'empty' : 'noMatch';
+	const [referencePrefix, setReferencePrefix] = useState('');
+	const query = useBilledConsults(referencePrefix || null);
+	const emptyKey = referencePrefix ? 'noMatch' : 'empty';
+
+	function handleSearch(text) {
+		setReferencePrefix(text.replace(/[^a-z\d]/gi, '').slice(0, REFERENCE_LENGTH));
+	}
 
 	return (
 		<TabScreen title={t('title')} isScrollable={false}>
 			<View className="px-4 py-2">
-				<Input
-					aria-label={t('search')}
-					placeholder={t('search')}
+				<SearchInput
+					label={t('search')}
 					autoCapitalize="characters"
-					autoCorrect={false}
-					value={searchText}
-					onChangeText={(text) => setSearchText(text.trim())}
+					value={referencePrefix}
+					onChangeText={handleSearch}
 				/>
 			</View>
-			<QueryView query={query} hasGutter>
-				{(consults) => (
-					<ItemList
-						data={searchText === '' || reference ? consults : []}
-						keyExtractor={(consult) => consult.id}
-						renderItem={({ item }) => <BilledConsultCard consult={item} />}
-						ListEmptyComponent={
-							<EmptyState
-								icon="receipt"
-								title={t(`${emptyKey}.title`)}
-								message={t(`${emptyKey}.message`)}
-							/>
-						}
-						ListFooterComponent={
-							query.hasNextPage && (
-								<Button
-									variant="secondary"
-									label={t('loadMore')}
-									isLoading={query.isFetchingNextPage}
-									onPress={() => query.fetchNextPage()}
-								/>
-							)
-						}
+			<PagedList
+				query={query}
+				renderItem={({ item }) => <BilledConsultCard consult={item} />}
+				emptyState={
+					<EmptyState
+						icon="receipt"
+						title={t(`${emptyKey}.title`)}
+						message={t(`${emptyKey}.message`)}
 					/>
-				)}
-			</QueryView>
+				}
+				loadMoreLabel={t('loadMore')}
+			/>
 		</TabScreen>
 	);
 }
