@@ -43,4 +43,7 @@ const services = {
 	timePicker,
 };
 
+// A terminated process can leave an unencrypted export in the cache.
+files.removeTemporaryFiles();
+
 registerRootComponent(() => <AppRoot services={services} />);

@@ -16,7 +16,7 @@ import { shareAsync } from 'expo-sharing';
  * @typedef {object} FilesService
  * @property {() => Promise<PickedFile | null>} pickFile Null if the user cancels.
  * @property {(file: { name: string, type: 'json' | 'csv', text: string }) => Promise<void>} shareText
- *   Resolves when the share sheet has closed and the temporary file is removed.
+ *   Resolves when the share sheet has closed. The temporary file is removed five minutes later.
  * @property {(file: { name: string, html: string }) => Promise<void>} sharePdf As `shareText`.
  * @property {() => void} removeTemporaryFiles Also removes what a terminated process left behind.
  */
@@ -34,11 +34,17 @@ const SHARE_OPTIONS = {
 // Points. Android takes its margins from the document's `@page` rule instead.
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
+// Android's share sheet can close before the receiving app has read the file.
+const SHARED_FILE_LIFETIME_MS = 5 * 60_000;
+
+let removalTimeoutId;
+
 function removeIfPresent(fileOrDirectory) {
 	if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
 
 function removeTemporaryFiles() {
+	clearTimeout(removalTimeoutId);
 	for (const name of TEMPORARY_DIRECTORY_NAMES) removeIfPresent(new Directory(Paths.cache, name));
 }
 
@@ -61,6 +67,7 @@ async function* readChunks(file, chunkSize) {
 }
 
 async function shareTemporaryFile(name, type, writeFile) {
+	clearTimeout(removalTimeoutId);
 	try {
 		const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
 		directory.create({ idempotent: true });
@@ -68,7 +75,7 @@ async function shareTemporaryFile(name, type, writeFile) {
 		await writeFile(file);
 		await shareAsync(file.uri, SHARE_OPTIONS[type]);
 	} finally {
-		removeTemporaryFiles();
+		removalTimeoutId = setTimeout(removeTemporaryFiles, SHARED_FILE_LIFETIME_MS);
 	}
 }
 

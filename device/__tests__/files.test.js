@@ -10,6 +10,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+jest.useFakeTimers({ advanceTimers: true });
+
 function writeCacheFile(directoryName, text) {
 	const directory = new Directory(Paths.cache, directoryName);
 	directory.create({ idempotent: true });
@@ -78,8 +80,16 @@ it('shares a PDF under the given name', async () => {
 	expect(sharedFiles).toEqual([{ name: 'report.pdf', mimeType: 'application/pdf', text: '%PDF' }]);
 });
 
-it('leaves no temporary file after sharing', async () => {
+it('keeps the file for the receiving app after the share sheet closes', async () => {
+	await files.shareText({ name: 'logs.csv', type: 'csv', text: 'date' });
+
+	expect(new File(Paths.cache, 'Export', 'logs.csv').exists).toBe(true);
+});
+
+it('leaves no temporary file five minutes after sharing', async () => {
 	await files.sharePdf({ name: 'report.pdf', html: '<p>Report</p>' });
+
+	jest.advanceTimersByTime(300_000);
 
 	expect(Paths.cache.list()).toEqual([]);
 });
@@ -90,6 +100,7 @@ it('leaves no temporary file when sharing fails', async () => {
 	await expect(files.shareText({ name: 'logs.csv', type: 'csv', text: 'date' })).rejects.toThrow(
 		'No activity',
 	);
+	jest.advanceTimersByTime(300_000);
 
 	expect(Paths.cache.list()).toEqual([]);
 });

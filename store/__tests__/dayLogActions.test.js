@@ -5,11 +5,12 @@ import { createStore } from '../createStore';
 import { deleteDayLog, removePeriod, saveDayLogs, savePeriod } from '../dayLogActions';
 import { putDayLogs, selectDayLog, selectDayLogs } from '../dayLogsSlice';
 import { completeSetup } from '../onboardingActions';
+import { stampRecord } from '../records';
 import { setPaused } from '../settingsActions';
 
 async function createStoreWithHistory(options = {}) {
 	const { store } = await createStore(createTestServices());
-	store.dispatch(putDayLogs(buildDayLogs(options)));
+	store.dispatch(putDayLogs(buildDayLogs(options).map(stampRecord)));
 	return store;
 }
 

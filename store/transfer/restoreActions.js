@@ -10,9 +10,7 @@ import { COLLECTIONS, findLocalRecord, putRecords } from '../sync/collections';
 /** @typedef {import('@/lib/import/parseBackupFile').Backup} Backup */
 
 function canReplace(storedRecord, record) {
-	if (!storedRecord) return true;
-	const isNewer = Date.parse(record.updatedAt) > Date.parse(storedRecord.updatedAt);
-	return isNewer && isWinningWrite(record, storedRecord);
+	return !storedRecord || isWinningWrite(record, storedRecord);
 }
 
 /**

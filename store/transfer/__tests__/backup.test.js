@@ -1,5 +1,6 @@
 import MockAdapter from 'axios-mock-adapter';
 
+import { createDayLog } from '@/lib/dayLogs';
 import { parseBackupFile } from '@/lib/import/parseBackupFile';
 import { createTestServices } from '@/test/createTestServices';
 import { createFileInput, readFixture } from '@/test/importFixtures';
@@ -11,6 +12,7 @@ import { updateProfile } from '../../profileSlice';
 import { updateSettings } from '../../settingsSlice';
 import { COLLECTIONS, listCollectionRecords } from '../../sync/collections';
 import { shareBackup } from '../exportActions';
+import { importDayLogs } from '../importActions';
 import { restoreBackup } from '../restoreActions';
 
 const VERSION_1_FILE = JSON.parse(readFixture('sorrel-backup-v1.json'));
@@ -84,6 +86,15 @@ describe('restore', () => {
 		await restoreFile(app, VERSION_1_FILE);
 
 		expect(selectDayLog(app.store.getState(), '2026-06-01').mood).toBe('calm');
+	});
+
+	it('replaces a newer import with a manual log', async () => {
+		const importedLog = createDayLog({ date: '2026-06-01', isPeriod: true, source: 'import' });
+		await app.store.dispatch(importDayLogs([importedLog]));
+
+		await restoreFile(app, VERSION_1_FILE);
+
+		expect(selectDayLog(app.store.getState(), '2026-06-01').mood).toBe('moodSwings');
 	});
 
 	it('keeps a newer deletion', async () => {
