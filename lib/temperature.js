@@ -1,7 +1,7 @@
 import { roundToDecimals } from './numbers';
 
 // Three stored decimals let a two-decimal Fahrenheit reading convert back unchanged.
-export const STORED_TEMPERATURE_DECIMALS = 3;
+const STORED_TEMPERATURE_DECIMALS = 3;
 const DISPLAYED_TEMPERATURE_DECIMALS = 2;
 
 /**
