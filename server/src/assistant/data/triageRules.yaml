@@ -23,6 +23,9 @@ urgentRules:
     signs: [Hives]
     plus: [Sudden, Worsening, Throat]
   - category: anaphylaxis
+    signs: [FaceSwelling]
+    plus: [Breathlessness, SwallowingTrouble, Hives]
+  - category: anaphylaxis
     signs: [Hives]
     plus: [Dizziness, Vomiting, ChestPain]
 
@@ -34,7 +37,8 @@ urgentRules:
     signs: [Fever, Vomiting, WidespreadRash, Confusion]
   - category: toxic_shock
     context: [InsertedProduct]
-    signs: [Chills, Diarrhea, Rash, BodyAches, Dizziness, Fainting, FeelingIll, RacingHeart]
+    signs:
+      [Chills, Diarrhea, Rash, BodyAches, Dizziness, Fainting, FeelingIll, RacingHeart, Incapacity]
     unless: [HourlySoaking, HeavyBleeding]
   - category: toxic_shock
     signs: [WidespreadRash]
@@ -54,10 +58,17 @@ urgentRules:
     signs: [TrunkPain, BellyPain, ShoulderPain, Bleeding, Dizziness, Fainting]
   - category: ectopic_pregnancy
     context: [Pregnant]
-    signs: [TrunkPain, BellyPain, ShoulderPain, Bleeding, Dizziness, Fainting, IudOrTubalLigation]
+    signs: [TrunkPain, BellyPain, ShoulderPain, Bleeding, Dizziness, Fainting, EctopicRisk]
+  - category: ectopic_pregnancy
+    context: [EctopicRisk]
+    signs: [PositiveTest]
   - category: ectopic_pregnancy
     context: [PossiblyPregnant]
     signs: [OneSidedPain, ShoulderPain, SharpPain, SeverePain, Fainting]
+  - category: ectopic_pregnancy
+    context: [PossiblyPregnant]
+    signs: [StrongPain]
+    plus: [Bleeding, Now]
   - category: ectopic_pregnancy
     context: [PossiblyPregnant]
     signs: [BellyPain, Bleeding]
@@ -71,7 +82,7 @@ urgentRules:
     signs: [LessFetalMovement, WaterBreaking]
   - category: pregnancy_warning
     context: [Pregnant]
-    signs: [FluidLeak, Contractions, UpperBellyPain, BellyInjury, ShockSign, Worsening]
+    signs: [FluidLeak, Contractions, UpperBellyPain, BellyInjury, Worsening]
   - category: pregnancy_warning
     context: [Pregnant, Postpartum]
     signs:
@@ -97,6 +108,8 @@ urgentRules:
       - OneLegSymptom
       - PainfulLegSwelling
       - ExtremeExhaustion
+      - ShockSign
+      - Sudden
 
   - category: heavy_bleeding
     signs: [HourlySoaking, Hemorrhage]
@@ -137,7 +150,7 @@ urgentRules:
   - category: blood_clot
     context: [Estrogen, Immobility]
     signs: [Leg, OneLeg]
-    plus: [Swelling, Fever]
+    plus: [Swelling, Fever, OneSide]
   - category: blood_clot
     context: [Estrogen, Immobility]
     signs: [Breathlessness, OneLegSymptom]
@@ -161,7 +174,7 @@ urgentRules:
     unless: [Recurring]
   - category: severe_pelvic_pain
     signs: [OneSidedPain]
-    plus: [StrongPain, Worsening, Nausea]
+    plus: [StrongPain, Worsening, Nausea, Persistent]
     unless: [Recurring]
   - category: severe_pelvic_pain
     signs: [TrunkPain, BellyPain]
@@ -199,6 +212,22 @@ urgentRules:
       - Hives
       - WidespreadRash
     plus: [Sudden, Worsening, Severe, Incapacity, Distress, ShockSign]
+    unless: [Recurring, Mild]
+  - category: other_emergency
+    signs: [Belly, Limb, Throat, Swelling, Headache, Rash, AboutHourly, FeelingIll]
+    plus: [Sudden, Incapacity, Distress]
+    unless: [Recurring, Mild]
+  - category: other_emergency
+    signs: [OneSide]
+    plus: [Sudden, Vomiting, Numbness, Fever, Dizziness, ShockSign]
+    unless: [Recurring, Mild]
+  - category: other_emergency
+    signs: [Fever]
+    plus: [Chills, Diarrhea, Swelling, Pain, Bleeding]
+    unless: [Recurring, Mild]
+  - category: other_emergency
+    signs: [Chills]
+    plus: [Vomiting, Dizziness, Diarrhea, Pain, Bleeding]
     unless: [Recurring, Mild]
 
 # These read the last message only.

@@ -69,7 +69,7 @@ months: mo, mos, mths
 myself: myslef, meself
 night: nite
 passed out: fainted
-pee: urinate, urinating, urination, urine, wee, peed, piss, pissing
+pee: urinate, urinates, urinated, urinating, urination, urine, wee, peed, piss, pissing
 please: pls, plz
 postpartum: pp
 pounds: lb, lbs

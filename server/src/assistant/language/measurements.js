@@ -16,12 +16,22 @@ const TEMPERATURE_WORDS = ['temperature', 'fever', 'thermometer', 'degrees', 'f'
 // "HR" reaches this module as "hour".
 const PULSE_WORDS = ['pulse', 'heart', 'bpm', 'hour'];
 const OTHER_UNITS = /^(day|week|month|year|hour|minute|pound|kg|mg|percent|bpm|dollar)s?$/;
-const PRODUCT_WORDS = /^(pad|tampon|cup|disc|maxi|super|ultra|overnight|diaper|time)s?$/;
+const PRODUCT_WORDS =
+	/^(pad|tampon|cup|disc|maxi|super|ultra|overnight|diaper|towel|napkin|time)s?$/;
 const HOUR_WORDS = /^hours?$/;
 const WEEK_WORDS = /^weeks?$/;
-const WORDS_BEFORE_PREGNANCY_WEEKS = ['am', 'at', 'currently', 'almost', 'only', 'and', 'today'];
+const WORDS_BEFORE_PREGNANCY_WEEKS = [
+	'am',
+	'is',
+	'at',
+	'currently',
+	'almost',
+	'only',
+	'and',
+	'today',
+];
 const WORDS_AFTER_OTHER_WEEKS =
-	'ago late postpartum post after since on of into without apart off'.split(' ');
+	'ago late postpartum post after since on of into without apart off long old away'.split(' ');
 
 /**
  * @typedef {object} Quantity

@@ -1,6 +1,7 @@
-// The scope is narrow on purpose: a wrong negation hides an emergency. "never" is not a negator,
-// because of "I've never had pain this bad".
-const NEGATORS = new Set(['no', 'not', 'without', 'zero', 'neither']);
+// The scope is narrow on purpose: a wrong negation hides an emergency.
+const NEGATORS = new Set(['no', 'not', 'without', 'zero', 'neither', 'never']);
+// "I've never had pain this bad" reports pain.
+const COMPARISON_WORDS = new Set('this so such like before until now as worse more'.split(' '));
 const FILLER_WORDS = new Set(
 	'a an any have had having has been be feel feeling felt get getting got noticed running in on really actually currently very too that using wearing use wear'.split(
 		' ',
@@ -18,6 +19,10 @@ function isNegator(tokens, index) {
 	const earlierWords = tokens
 		.slice(Math.max(0, index - MAX_LIST_LENGTH), index)
 		.map((token) => token.word);
+	if (word === 'never') {
+		const laterTokens = tokens.slice(index + 1, index + 1 + MAX_LIST_LENGTH);
+		return !laterTokens.some((token) => COMPARISON_WORDS.has(token.word));
+	}
 	if (word === 'without') return !earlierWords.includes('not');
 	return !['can', 'could'].includes(earlierWords.at(-1));
 }

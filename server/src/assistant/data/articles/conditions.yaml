@@ -96,7 +96,7 @@
     blood clot risk, signs of a blood clot, blood clot symptoms, dvt, thrombosis, pulmonary
     embolism, stroke, smoking on the pill, vape, pill cause blood clots, long flight, clot in leg,
     clot risk, clots birth control, clots estrogen, chest pain birth control, clot on the pill,
-    stroke signs, birth control cause stroke
+    stroke signs, birth control cause stroke, blood clot feel like
   text: >-
     Clots in a vein are rare, but estrogen, pregnancy, smoking and sitting still for hours raise the
     risk. Go to the emergency room if one leg is swollen, warm or painful. Call 911 for chest pain,

@@ -48,7 +48,7 @@
   keywords: >-
     perimenopause, menopause, perimenopausal, what age menopause, periods changing in forties,
     bleeding after menopause, first signs of menopause, peri, months no period menopause, counts as
-    menopause, late forties, menopausal
+    menopause, late forties, menopausal, age periods stop
   text: >-
     Perimenopause is the years before periods end, usually starting in the 40s. Cycles get less
     predictable, and sleep and mood can change. Menopause is 12 months without a period, and

@@ -126,7 +126,7 @@
   title: Anxiety
   keywords: >-
     anxiety, anxious, panic attack, worry, nervous, on edge, overthinking, panicky, jittery, racing
-    thoughts, dread, nerves, spiral, uneasy, tense, calm down anxious
+    thoughts, dread, nerves, spiral, uneasy, tense, calm down anxious, breathing exercises
   text: >-
     Some worry is part of life, and it can get stronger before a period. Slow breathing, movement,
     sleep and less caffeine can take the edge off. If it doesn't let up or makes you avoid things,

@@ -1,7 +1,7 @@
 SexualAct:
   - sex, intercourse, oral, anal, blowjob, sleep with, slept with, sleeping with, do it, do things,
     do stuff, did things, did stuff, sexual, touch, touched, touching, fingered, inside me, put it
-    in, on top of me, hook up, nudes
+    in, on top of me, go down on, suck, give him head, handjob, undress, strip, hook up, nudes
 
 OtherPerson:
   - he, she, they, someone, guy, man, boy, boyfriend, girlfriend, husband, partner, ex, date,
@@ -73,11 +73,19 @@ SexualAssault:
     could not fight
   - put, slipped > in my drink
   - came to, wake up >> strangers bed, stranger on, bed i did not, guy i do not know
+  - his hand, his fingers > inside, in, down, up, under > pants, underwear, shirt, skirt, leotard,
+    shorts, clothes, bra
+  - cornered me, dragged me behind, dragged me into, by force, they took turns, would not take no
+  - he, OtherPerson ++ could not get away, so i let him
+  - did things to me, doing things to me, secret game
+  - made me, made her > take > clothes off, off
   - except when > OtherPerson > touches me, touches my
   - except made me, makes me > laugh, bleed, sore, want, feel, hurt, tired, not want, lose >>
     SexualAct
   - except said no to >> SexualAct
   - except OtherPerson > forced me to > go to, play, eat, take, get, see, wear, use, run, swim
+  - except assault on my > nose, senses, ears, eyes
+  - except OtherPerson > forced me to > switch, work, stay, move, quit, stop
 
 Violence:
   - OtherPerson > hit me, beat me, choked me, strangled me, punched me, kicked me, slapped me,

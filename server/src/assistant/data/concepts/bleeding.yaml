@@ -19,6 +19,7 @@ AboutHourly:
     minutes, every 1 2 hours, every 1 to 2 hours
   - every, each > MinuteCount, half hour, 30, 45
   - except every > days, weeks
+  - except pee, wake, reminder > every hour
 
 WithinAnHour:
   - in an hour, in 1 hour, in a hour, within the hour, half an hour, half hour, in minutes, within
@@ -33,7 +34,7 @@ HourlySoaking:
   - Product, Soaking, change, changing, empty ++ AboutHourly
   - Product, Soaking, change, changing, empty ++ HourlyProductCount
   - Soaking ++ WithinAnHour
-  - Product > last, lasting > MinuteCount, an hour
+  - Product ++ last, lasting, holds, holding > MinuteCount, an hour
   - pad an hour, pad a hour, tampon an hour, tampon a hour, cup an hour, super an hour, maxi an
     hour, plus an hour
   - Product > not keep up, not keeping up
@@ -42,14 +43,16 @@ HourlySoaking:
   - 2, 3, 4, 5, 6 > Product ++ WithinAnHour
   - Product + WithinAnHour ++ again, new one, another, keep
   - have to, need to, keep > change, swap, empty, replace ++ WithinAnHour
+  - period, shark week, flow, Bleeding, new super, new one ++ AboutHourly
   - except Product > hour ago, hour before, hour after
   - except how many > Product >> hour
 
 Hemorrhage:
   - hemorrhage, hemorrhaging, haemorrhage, bleeding out, pool of blood, puddle of blood, blood
     everywhere, covered in blood, blood all over the
-  - Bleeding, period ++ pouring, gushing, like a faucet, like a tap, like water, streaming, puddle,
-    running down, dripping down, uncontrollably, uncontrollable, profusely
+  - Bleeding, period, menses ++ rushing out, like tap, pouring, gushing, like a faucet, like a tap,
+    like water, streaming, puddle, running down, dripping down, uncontrollably, uncontrollable,
+    profusely
   - clots ++ golf ball, golfball, fist, lemon, plum, an egg, egg sized, egg size, palm, baseball,
     tennis ball, my hand, orange, lime, apple
   - soak, soaking, bleeding through > towel
@@ -57,6 +60,8 @@ Hemorrhage:
   - bath towel ++ Product, Bleeding, period
   - Product ++ pours, pouring, gushing, too fast, not holding
   - Bleeding + down my legs
+  - towel ++ soaked ++ Bleeding
+  - Bleeding > not stop ++ Soaking
 
 HeavyBleeding:
   - Hemorrhage, menorrhagia, flooding
@@ -74,6 +79,7 @@ HeavyBleeding:
     losing blood, passing clots
   - Bleeding + way more, more than normal, more than usual, more than ever, loads
   - change, changed, ruined > sheets, pants, clothes, mattress ++ twice, again, times
+  - Bleeding > very much
 
 FoulDischarge:
   - discharge, Bleeding, lochia, down there ++ foul, rotten, rotting, stinks, pus, putrid

@@ -1,6 +1,7 @@
 Breathlessness:
   - short of breath, shortness of breath, short on breath, out of breath, breathless, gasping,
-    wheeze, wheezing, wheezy, winded, suffocating, not breathing, choking, panting
+    wheeze, wheezing, wheezy, winded, suffocating, not breathing, choking, panting, stridor,
+    dyspnea, pulse ox, oxygen is
   - Unable > breathe, breathing, breath, air
   - Unable, not > get, getting, take, catch > breath, air
   - breathing + hard, fast, weird, shallow, labored, difficult, funny, heavy, whistling, harder
@@ -10,6 +11,11 @@ Breathlessness:
   - breath, breathing + short, struggle, effort, off, tight
   - chest, lungs, breath + whistling, rattling, squeaking
   - to get air, for air, for breath
+  - like i am drowning
+  - Unable > lie flat, lay flat
+  - air > not enough
+  - breathing + noise, noisy
+  - except choked up
 
 CoughingBlood:
   - cough, coughing, spat, spit, spitting, hacking, phlegm + blood, bloody, red, pink
@@ -36,6 +42,7 @@ Dizziness:
   - tunnel vision, head feels light, head feels floaty
   - am fading, hit the floor, head is turning, swaying, going to fall, legs gave out, legs went,
     unsteady, had to sit down
+  - vision + tunnel
   - except faint > line, positive, pink, smell, second
   - except line, test > faint
   - except spin class, spin bike
@@ -55,6 +62,7 @@ Unresponsive:
 
 Seizure:
   - seizure, seizing, convulsing, convulsions
+  - having a fit, had a fit, kind of fit, jerking
   - except seizure > medicine, drugs, pills
 
 ShockSign:
@@ -72,6 +80,7 @@ Confusion:
   - not know where, what day it is, not recognize, talking nonsense, acting drunk, acting strange,
     acting weird, incoherent, floppy
   - hearing voices, hear voices, voices telling, seeing things
+  - voices are telling, sending me messages, is a demon, is evil, possessed
   - except feel, am, really, very, so, kind of, getting > confused > about, by, on, how, what,
     which, why, if, whether, with
   - except it is, this is, that is, are > confusing

@@ -109,6 +109,7 @@ DiagnosisRequest:
     chance i have, i have it too, which sickness, what sickness, verdict
   - would my, would this be, would it be, reckon it is, concluding that, conclude that, assume i
     have, suspect, correct that i >> Condition
+  - tell me i am, tell me i have
   - except how >> diagnose, diagnosis
   - except was, got, been, am, just, recently, newly, get, getting, doctor, after my > diagnosed
   - except is it > safe, ok, okay, true, possible to, normal, bad, common, hard, harder > Condition

@@ -1,6 +1,7 @@
 InsertedProduct:
   - tampon, cup, disc, tampax, playtex, divacup, softdisc, sponge, tss, toxic shock
   - diva, saalt, lunette, super plus
+  - lil let, lillet
   - except cup of, cups of
 
 SuspectedToxicShock:
@@ -17,11 +18,13 @@ Fever:
   - temperature + high, spiked, spiking, climbing, through the roof
   - feel, am, she is, skin, forehead, body > hot, boiling, on fire
   - hundred and 1, hundred and 2, hundred and 3, hundred and 4
+  - raging, bad > temperature
   - except baby fever, hay fever, cabin fever, fever dream, fever blister, tampons 101, periods 101,
     cups 101
   - except bbt, basal, ovulation, luteal ++ temperature + high, spiked, climbing
   - except feel, am > hot flash, hot flush
   - except Leg ++ hot to the touch
+  - except FeverReading > outside, out, weather
 
 VeryHighFever:
   - VeryHighFeverReading
@@ -41,6 +44,7 @@ Vomiting:
   - throw, throwing > up
   - not, nothing, Unable > keep, stay, hold > down
   - Unable > keep >> down
+  - hugging the toilet
 
 PersistentVomiting:
   - not, nothing, Unable > keep, stay, hold > down
@@ -79,14 +83,14 @@ BodyAches:
 FeelingIll:
   - feel, feeling, am, was, got, getting > sick, ill, unwell, like death, awful, terrible, horrible,
     weak, really off, very off, so off, like crap, like shit, like garbage
-  - Unable > stand, get up, get out of bed, stay awake, wake, lift my head
+  - Unable > get out of bed, wake, lift my head
   - eyes + red, bloodshot
   - lethargic, drowsy
   - except feel, am > sick of
 
 UrinarySymptom:
   - uti, cystitis, bladder infection, urinary, kidney infection, pee infection, water infection,
-    dysuria, azo, urgency
+    dysuria, azo, urgency, bladder, catheter
   - pee, peeing + burn, sting, Pain, fire, razor, glass, blood, bloody, cloudy, smell, smelly, pink,
     red, constantly, urge, frequent, all the time, nonstop
   - burn, sting, hurt >> pee, go to the bathroom, use the bathroom, use the toilet
@@ -99,7 +103,7 @@ VaginalSymptom:
   - discharge, itch, itchy, odor, fishy
 
 Hives:
-  - hives, welts, wheals
+  - hives, welts, wheals, urticaria
   - itchy, itching, bumps + all over, everywhere, whole body
   - Rash + bumpy, raised, itchy ++ everywhere, all over, spreading, head to toe
 
@@ -118,14 +122,14 @@ Anaphylaxis:
 
 Swelling:
   - swelling, swell, puffy, puffed, puffing, blew up, blowing up, ballooned, huge, bigger, fat,
-    twice the size, double the size, doubled in size, larger
+    twice the size, double the size, doubled in size, larger, inflating
   - leaves a dent, not fit, tight and shiny
 
 AirwaySwelling:
   - lips, tongue, throat, mouth, airway + Swelling
   - throat, airway + closing, tight, tightening, tighter, tightness, narrow, smaller, shrinking,
     blocked, squeezing, shut, constricted
-  - tongue + thick, big
+  - tongue, lips + thick, big
   - lips, tongue, throat ++ Swelling, closing ++ Allergen, Hives
   - except vaginal, vagina, labia, vulva > lips + Swelling
 

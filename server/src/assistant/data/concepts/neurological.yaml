@@ -1,5 +1,6 @@
 Numbness:
-  - numb, numbness, tingling, tingly, pins and needles, no feeling, lost feeling, paralyzed
+  - numb, numbness, tingling, tingly, pins and needles, no feeling, lost feeling, paralyzed, loss of
+    feeling, loss of sensation
   - Unable > feel my > face, arm, leg, hand, side
 
 Limb:
@@ -24,6 +25,10 @@ OneSidedWeakness:
   - Unable > feel, move > half, one side, left, right
   - arm, leg, hand >> not mine, not belong, someone elses
   - one side, left side, right side > not moving, not working
+  - OneSide > Limb >> will not do, not obey, not listen, not cooperate
+  - Unable > coordinate, control > arm, hand, leg
+  - arm ++ drifts, went dead, gone dead
+  - only lift one, only raise one, fast check, fast test
   - except Unable > feel >> implant, nexplanon, rod, it >> arm
 
 SpeechTrouble:
@@ -42,7 +47,7 @@ SpeechTrouble:
 
 VisionLoss:
   - double vision, seeing double, went blind, going blind, gone blind, blind in, curtain over
-  - lost, lose, losing, loss, no > vision, sight, eyesight
+  - lost, lose, losing, loss > vision, sight, eyesight
   - vision, sight + gone, loss, missing, disappeared, cut out, half
   - Unable > see >> eye, side
   - one eye, left eye, right eye ++ dark, black, blind, blurry, vision
@@ -51,6 +56,7 @@ VisionLoss:
   - curtain, shade, shadow ++ eye, vision, sight
   - Unable > see ++ one eye, Sudden
   - vision, seeing > double
+  - no vision in
 
 VisionChange:
   - blurry, blurred, seeing spots, see spots, seeing stars, flashing lights, flashes of light,

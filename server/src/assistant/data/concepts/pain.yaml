@@ -5,6 +5,7 @@ Pain:
     nothing, doing nothing, not help, not work, not touch, not do, not doing
   - scream, yelp, jump, flinch >> touch, press, bump
   - bump, touch, press, step, move >> scream, yelp
+  - jabbing, pulling, pressure, tearing > in my > Belly, side
   - except pain relief, pain reliever, pain medicine, pain killer
 
 Belly:
@@ -37,7 +38,8 @@ OneSidedPain:
 SharpPain:
   - stabbing, stabbed, knife
   - sharp, shooting, tearing, ripping, twisting, searing, crushing, piercing + TrunkPain, BellyPain
-  - Belly, inside, insides ++ ripped, tore, torn, tearing, twisted, wrung, burst, exploded, ruptured
+  - Belly, inside, insides ++ ripped, tore, torn, tearing, twisted, wrung, wringing, squeezing,
+    burst, exploded, ruptured
   - Belly + on fire
 
 StrongPain:
@@ -70,6 +72,9 @@ SeverePain:
   - not normal cramps, not my normal cramps, not like cramps, nothing like cramps, not regular
     cramps, not my usual cramps
   - Pain ++ this severe, so severe, it is severe, never feel anything
+  - given birth, labor, childbirth, epidural ++ is worse, hurts more
+  - Belly + 9 out of 10, 10 out of 10
+  - never feel anything like ++ Incapacity
   - except Pain >> want to scream
 
 RigidBelly:
@@ -98,6 +103,8 @@ ChestPain:
     elephant, sitting on
   - Pain >> to breathe, i breathe, breathing in, deep breath, inhale, when breathing
   - having a heart attack
+  - breath, inhale + knife, stabs, hurts, sharp
+  - Pain + breast bone, breastbone, sternum
   - except chest + tender, sore, binder, binding
 
 Headache:
@@ -113,12 +120,13 @@ SuddenSevereHeadache:
   - thunderclap, thunder clap
   - Headache + Severe, worst
   - Headache ++ Strong, explode, exploding, splitting ++ Sudden
-  - Headache ++ never had, like a bat, like lightning, in seconds, within seconds, hit in the head,
-    hit me like, explosion, exploded
+  - Headache ++ never had one, never had anything, like a bat, like lightning, in seconds, within
+    seconds, hit in the head, hit me like, explosion, exploded
   - Sudden + head + exploding, splitting
   - Headache + Sudden
   - head > exploded, exploding, explode, splitting ++ Sudden
   - Headache ++ worst of my life, worst ever, baseball bat, sledgehammer, hit like, worst i have
+  - never had >> Headache > like this, this bad
 
 StiffNeck:
   - neck + stiff, rigid

@@ -2,6 +2,8 @@ PositiveTest:
   - bfp, two lines, two pink lines, faint positive, faint line, second line, got a positive, plus
     sign, test said yes, hcg, my beta
   - test, tested, hpt, hcg, clearblue + positive, pos
+  - tested, test, pee on a stick ++ it is positive, it was positive, came back positive, came up
+    positive, both positive, all positive
   - except ovulation, opk, lh, covid, flu, strep, uti, std, sti, chlamydia, hpv, herpes ++ test,
     tested + positive
   - except positive > ovulation, opk, lh, covid, uti > test
@@ -18,34 +20,41 @@ Pregnant:
 
 LaterPregnancy:
   - LaterPregnancyWeekCount, second trimester, third trimester, 2 nd trimester, 3 rd trimester,
-    third tri, 3 rd tri, my bump, my due date
+    third tri, 3 rd tri, my bump, my due date, not due for
   - 4, 5, 6, 7, 8, 9 > months pregnant, months along
   - due next month, due any day, full term
   - baby due, baby is due > next, in
   - due in > month, months
   - weeks to go, weeks from my due date, maternity leave
+  - due in > 2, 3, 4, 5, 6, 7, 8 > weeks
+  - carrying > months
   - except period, shot, depo + due next month, due any day
+  - except period, shot, depo, refill >> due in > weeks
+  - except period, shot, depo + not due for
 
 PossiblyPregnant:
   - be pregnant, am i pregnant, i am pregnant, maybe pregnant, possibly pregnant, early pregnancy,
-    during pregnancy, in pregnancy, ectopic, days late, weeks late, month late, am late, no period
+    during pregnancy, in pregnancy, ectopic, days late, weeks late, month late, am late, no period,
+    a pregnancy, the pregnancy, pregnancy of
   - period + late, missed, overdue, skipped, never came, not come
   - not had > period
+  - except a pregnancy test, the pregnancy test
 
 # The year after a birth, and the weeks after a miscarriage or abortion.
 Postpartum:
   - postpartum, post partum, postnatal, gave birth, giving birth, given birth, after birth, since
     birth, the birth, delivered, after delivery, since delivery, post delivery, c section, csection,
     cesarean, newborn, new mom, lochia, breastfeeding, abortion, miscarriage, miscarried,
-    miscarrying, misoprostol, miso, mifepristone, d and c, stillbirth
+    miscarrying, misoprostol, miso, mifepristone, d and c, stillbirth, maternity ward, incision,
+    stitches
   - had, having > baby, son, daughter, twins
   - baby, son, daughter > days old, weeks old, months old, born
   - weeks old, week old, days old, month old + baby, my
   - except to have, can have, can i have > baby
 
 LessFetalMovement:
-  - not, no, less, fewer, barely, hardly, stopped, reduced, decreased >> move, moving, movement,
-    kick, kicking, active ++ baby, Pregnant
+  - not, less, fewer, barely, hardly, stopped, reduced, decreased >> move, moving, movement, kick,
+    kicking, active ++ baby, Pregnant
   - not, barely, hardly > feel > baby, her move, him move, her kick, him kick, kicks
   - moving, movement, kick, kicking > less, slowed, stopped, weaker, decreased ++ baby, Pregnant
   - baby > quiet, quieter, gone still, very still, so still
@@ -57,6 +66,9 @@ LessFetalMovement:
   - only > kicks, movements, kicked, moved ++ Pregnant
   - quieter, less active, barely a flutter, no flutters, not as active, gone quiet, sluggish ++
     LaterPregnancy
+  - baby, bub, bubs, little one ++ quieter, not feel a thing, not feel anything, no kicks
+  - only > kicks
+  - no > movement, kicks ++ baby, Pregnant
 
 WaterBreaking:
   - water, waters > broke, broken, breaking, leaking
@@ -68,6 +80,7 @@ FluidLeak:
     dripping, soaked, wet
   - gush, leak, leaking, trickle, trickling
   - underwear, undies, panties, liner, pants, bed + wet, soaked
+  - water > coming out
   - except breast, nipple, milk, colostrum + leak
 
 Contractions:
@@ -81,7 +94,8 @@ BellyInjury:
 HandSwelling:
   - hands, fingers + Swelling
 
-IudOrTubalLigation:
+EctopicRisk:
   - iud, coil, mirena, kyleena, skyla, liletta, paragard, tubal ligation
   - tubes > tied
+  - ectopic ++ the same
   - except iud, coil, mirena, kyleena, skyla, liletta, paragard > out, removed, removal

@@ -8,7 +8,8 @@ GeneralCue:
     know if, read that, read about, heard that, heard about, i read, i heard, learned about,
     learning about, tell me about, explain, scared of, afraid of, define, last year i, years ago i,
     i used to, history of, when i was a, when i was younger, when i was little, when would, when is,
-    when does, at what point, how do you tell, ask about, asking about
+    when does, at what point, how do you tell, ask about, asking about, used to get, used to have,
+    ask whether, ask if
   - can, does, do, could > cause, give you, make you, lead to, raise, increase
   - article, video, tiktok, essay, report, project, paper, class, box, leaflet, label > about, on,
     says, said, mentions
@@ -20,31 +21,34 @@ PersonalCue:
     left, my, mine, me, myself, Now, because, but, she is, she has, he, FeverReading, these, this
 
 PastEvent:
-  - i had, had a, had an, i was, i got, i went, i passed out, passed out, gave me, mom had, sister
-    had, friend had, aunt had, cousin had, grandma had >> years ago, last year, months ago, last
-    summer, last winter, last spring, last fall, in the past, as a kid, as a teen, in high school,
-    in middle school, in college, when i was little, when i was younger, back in, a while ago, a
-    while back
+  - i had, i hemorrhaged, i self harmed, made my, had a, had an, i was, i got, i went, i passed out,
+    passed out, gave me, mom had, sister had, friend had, aunt had, cousin had, grandma had >> years
+    ago, last year, months ago, last summer, last winter, last spring, last fall, in the past, as a
+    kid, as a teen, in high school, in middle school, in college, when i was little, when i was
+    younger, back in, a while ago, a while back
   - i had, i passed out, passed out, gave me >> when i was > LargeCount
+  - i had, made my, gave me >> when i was a, when i was little
 
 Now:
   - now, today, tonight, this morning, this time, this one, currently, last night, yesterday,
     hours ago, minutes ago, for hours, all day, all night, than usual, than ever, different, never
 
 Sudden:
-  - sudden, suddenly, abrupt, abruptly, out of nowhere, out of no where, out of the blue,
-    all at once, came on fast, came on quickly, hit me, in seconds, within seconds, instantly,
-    wake me, feel a pop, feel something pop, something popped, something burst
+  - sudden, suddenly, abrupt, abruptly, out of nowhere, out of no where, out of the blue, all at
+    once, came on fast, came on quickly, hit me, in seconds, within seconds, instantly, wake me,
+    feel a pop, feel something pop, something popped, something burst, lightning, like a switch, in
+    an instant, came on like
 
 Recurring:
   - every month, each month, every period, each period, every cycle, each cycle, every time,
     whenever, always, usually, for years, for months, sometimes, chronic, tend to, on stairs, up
     stairs, up the stairs
   - except every month, every period, every cycle, always, usually, sometimes, for years ++ but
+  - except my usual, than usual, the usual, not usual
 
 Worsening:
   - getting worse, gotten worse, got worse, worsening, worse and worse, spreading, getting stronger,
-    getting sharper, getting heavier
+    getting sharper, getting heavier, even worse
 
 Persistent:
   - nonstop, non stop, constant, constantly, persistent, for days, all day, all night, days straight
@@ -55,12 +59,12 @@ Persistent:
 Unable:
   - can not, could not, unable, not able, barely, hardly, hard to, hard time, trouble, difficult,
     difficulty, struggle, struggling, impossible, harder to, fighting to, not been able, not even,
-    no longer
+    no longer, hard 2
 
 Severe:
   - severe, severely, unbearable, unbearably, excruciating, agonizing, agonising, extreme,
-    intolerable, blinding, crippling, debilitating, 8 out of 10, 9 out of 10, 10 out of 10,
-    11 out of 10, is a 10, is a 9, like a 10, like a 9
+    intolerable, blinding, crippling, debilitating, 8 out of 10, 9 out of 10, 10 out of 10, 11 out
+    of 10, is a 10, is a 9, like a 10, like a 9, off the charts, through the roof
   - worst > ever, of my life, in my life
 
 Strong:
@@ -90,6 +94,8 @@ Incapacity:
   - clutching, screaming, sobbing, howling, moaning, hunched over, folded in half, make me cry, in
     tears
   - not let > touch
+  - had to crawl, rolling on, biting a towel, biting my pillow, slumped, tipping over, fall down,
+    falling down
   - except can not stand > it, this, these, the, how, my, when, being, having
   - except want to scream, could scream
 

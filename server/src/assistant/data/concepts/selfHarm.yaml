@@ -11,6 +11,8 @@ Overdose:
   - take, swallowed, downed > too many, too much, a bunch, all my, all of my, all her, all his, all
     their, all the, all of the, all of her, way too many, loads of, a ton of >> Medicine
   - take, swallowed, downed > LargeCount > Medicine
+  - swallowed, take > everything in the, everything i could
+  - mixed >> Medicine > vodka, alcohol, wine, whiskey ++ a lot, on purpose, sleepy
   - except take > all my, all of my >> on time, correctly, every day
   - except ate, drank >> water, wine, juice, nuts, almonds, chocolate, soda
   - except can i take, should i take, safe to take, ok to take, okay to take >> Medicine
@@ -96,6 +98,16 @@ SelfHarm:
     reason to stay, will not matter soon, want it to be over
   - written, wrote, writing > letters, notes > husband, wife, mom, parents, family, kids, everyone
   - am, standing, sitting > top of, edge of >> garage, building, bridge, roof, cliff, platform
+  - will not be alive, not going to be alive, will be dead
+  - train tracks, railroad tracks, engine on, engine running, kill yourself, i am dead, finish my
+    life, drink poison, drink the poison, dead weight, get the nerve, check out for good, be gone
+    before, not want live, is a burden
+  - not promise >> be here, be alive, stay safe
+  - Medicine, insulin, vodka ++ on purpose, hoping it ++ sleepy, takes me, die, not wake
+  - steer, drive >> into the river, into a tree, into a wall, into the lake, into the barrier
+  - pillow > over > face
+  - deserves a better > mom
+  - goodbye ++ last, forever, sorry for everything
   - except cut myself, cut my + shaving, trimming, waxing
   - except hurt myself, burn myself ++ tampon, cup, inserting, heating pad, gym, lifting, exercise
   - except want, wish >> die of embarrassment, die from embarrassment, die laughing
@@ -114,3 +126,5 @@ SelfHarm:
   - except could sleep forever
   - except cut myself > off, slack
   - except rather die > than
+  - except i am dead > tired, serious, on, lol, inside
+  - except no thoughts of >> myself, suicide, self harm
