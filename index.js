@@ -40,6 +40,7 @@ const services = {
 	secureStore,
 	shareSheet,
 	socketTransports: ['websocket'],
+	supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 	timePicker,
 };
 

@@ -19,6 +19,7 @@ import { createContext, useContext } from 'react';
  * @property {import('@/device/secureStore').SecureStoreService} secureStore
  * @property {import('@/device/shareSheet').ShareSheetService} shareSheet
  * @property {('websocket' | 'polling')[]} socketTransports
+ * @property {string} [supportEmail]
  * @property {import('@/device/timePicker').TimePickerService} timePicker
  */
 

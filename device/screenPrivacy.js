@@ -15,10 +15,10 @@ function setIosPreviewHidden(isHidden) {
 		: ScreenCapture.disableAppSwitcherProtectionAsync();
 }
 
-function setAndroidPreviewHidden(isHidden) {
-	return isHidden
-		? ScreenCapture.preventScreenCaptureAsync()
-		: ScreenCapture.allowScreenCaptureAsync();
+async function setAndroidPreviewHidden(isHidden) {
+	// The library skips a repeated call, but a recreated Activity has a new, unprotected window.
+	await ScreenCapture.allowScreenCaptureAsync();
+	if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
 }
 
 /** @type {ScreenPrivacyService} */

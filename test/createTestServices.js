@@ -32,6 +32,7 @@ export function createTestServices() {
 		secureStore: createMemoryStore(),
 		shareSheet: createFakeShareSheet(),
 		socketTransports: ['websocket'],
+		supportEmail: 'support@sorrel.test',
 		timePicker: createFakeTimePicker(),
 	};
 }
