@@ -8,6 +8,8 @@ import { findOrInsertPayment, markPaymentRefunded, updateCheckout } from './repo
 
 const RETURN_URL = 'sorrel://payment-return';
 const SETTLEMENT_INTERVAL_SECONDS = 60;
+// Other jobs start first, so that a backlog behind a stalled gateway does not delay timeouts.
+const GATEWAY_JOB_PRIORITY = 1;
 
 /**
  * @param {string} checkoutId
@@ -26,6 +28,7 @@ export function enqueueSettlement(database, checkoutId) {
 	const options = {
 		delaySeconds: SETTLEMENT_INTERVAL_SECONDS,
 		jobKey: getSettlementJobKey(checkoutId),
+		priority: GATEWAY_JOB_PRIORITY,
 	};
 	return enqueueJob(database, 'settleCheckout', { checkoutId }, options);
 }
@@ -36,10 +39,8 @@ export function enqueueSettlement(database, checkoutId) {
  * @returns {Promise<void>}
  */
 export function enqueueRefund(database, checkoutId) {
-	return enqueueJob(database, 'refundCheckout', {
-		checkoutId,
-		idempotencyKey: `refund:${checkoutId}`,
-	});
+	const refund = { checkoutId, idempotencyKey: `refund:${checkoutId}` };
+	return enqueueJob(database, 'refundCheckout', refund, { priority: GATEWAY_JOB_PRIORITY });
 }
 
 /**

@@ -1,13 +1,11 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
 import { authenticateUser, parseBearerToken } from '../accounts/authentication.js';
 import { hashToken } from '../hashing.js';
+import { createSocketAdapter } from './adapter.js';
 import { DOCTORS_ROOM, getTokenRoom, getUserRoom } from './rooms.js';
 
 const MAX_PACKET_BYTES = 32_000;
-// The adapter's default lets a payload of exactly 8,000 bytes through, which NOTIFY refuses.
-const MAX_NOTIFY_BYTES = 7900;
 
 /**
  * Creates the Socket.IO server, which `startServer` attaches. Each socket has `data.user`.
@@ -17,11 +15,10 @@ const MAX_NOTIFY_BYTES = 7900;
  * @returns {Server}
  */
 export function createSocketServer({ pool, logger }, options) {
-	const errorHandler = (error) => logger.error({ error }, 'Socket adapter failed');
 	const io = new Server({
 		serveClient: false,
 		maxHttpBufferSize: MAX_PACKET_BYTES,
-		adapter: createAdapter(pool, { errorHandler, payloadThreshold: MAX_NOTIFY_BYTES }),
+		adapter: createSocketAdapter({ pool, logger }),
 		...options,
 	});
 

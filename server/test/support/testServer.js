@@ -4,7 +4,6 @@ import { dropDatabase } from '../../dev/database.js';
 import { devEnvironment } from '../../dev/environment.js';
 import { createFakeMailer } from '../../dev/fakes/mailer.js';
 import { createFakePaymentGateway } from '../../dev/fakes/paymentGateway.js';
-import { issueToken } from '../../src/accounts/service.js';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
