@@ -97,21 +97,25 @@ export function postDoctorAction({ doctor, consultId }, action, body) {
 	return doctor.request.post(`/doctor/consults/${consultId}/${action}`).send(body);
 }
 
-/**
- * @param {TestConsult} consult
- * @param {object} [fields]
- * @returns {import('supertest').Test}
- */
-export function postPrescription(consult, fields) {
-	return postDoctorAction(consult, 'prescriptions', {
+/** @returns {object} A body for `POST /doctor/consults/{consultId}/prescriptions`. */
+export function buildPrescriptionRequest() {
+	return {
 		id: randomUUID(),
 		drugName: 'Fosfomycin 3 g granules',
 		rxcui: '808917',
 		dose: 'Take once',
 		quantity: '1 packet',
 		refills: 0,
-		...fields,
-	});
+	};
+}
+
+/**
+ * @param {TestConsult} consult
+ * @param {object} [fields]
+ * @returns {import('supertest').Test}
+ */
+export function postPrescription(consult, fields) {
+	return postDoctorAction(consult, 'prescriptions', { ...buildPrescriptionRequest(), ...fields });
 }
 
 /**

@@ -78,17 +78,24 @@ export async function listOperations() {
 }
 
 /**
+ * @param {Operation} operation
+ * @param {Partial<RequestInput>} input
+ * @returns {string} The path and query string.
+ */
+export function buildOperationUrl({ pathTemplate }, { path, query }) {
+	const encodeSegment = (value) => encodeURIComponent(String(value).toWellFormed());
+	const pathname = pathTemplate.replace(/{(\w+)}/g, (match, name) => encodeSegment(path[name]));
+	return `${pathname}?${new URLSearchParams(query)}`;
+}
+
+/**
  * @param {import('supertest').Agent} agent
  * @param {Operation} operation
  * @param {RequestInput} [input]
  * @returns {import('supertest').Test}
  */
-export function sendOperation(agent, operation, { path, query, body } = operation.example) {
-	const encodeSegment = (value) => encodeURIComponent(String(value).toWellFormed());
-	const url = operation.pathTemplate.replace(/{(\w+)}/g, (match, name) =>
-		encodeSegment(path[name]),
-	);
-	return agent[operation.method](`${url}?${new URLSearchParams(query)}`).send(body);
+export function sendOperation(agent, operation, input = operation.example) {
+	return agent[operation.method](buildOperationUrl(operation, input)).send(input.body);
 }
 
 /**

@@ -23,6 +23,7 @@ export async function startSmtpServer(options) {
 		smtpServer = new SMTPServer({
 			disabledCommands: ['STARTTLS'],
 			disableReverseLookup: true,
+			greetingDelay: 0,
 			async onData(stream, session, callback) {
 				const { from, to, subject, text } = await simpleParser(stream);
 				messages.push({ from: from.value[0], to: to.text, subject, text });
