@@ -5,6 +5,10 @@
 const MAX_MATCH_COUNT = 50;
 const PHARMACY_COLUMNS = 'id, name, address, phone, hours, active';
 
+function buildSubstringPattern(word) {
+	return `%${word.replace(/[%_\\]/g, '\\$&')}%`;
+}
+
 /**
  * @param {Database} database
  * @param {{ query?: string, includeInactive?: boolean }} filter Every word of `query` must occur
@@ -12,14 +16,12 @@ const PHARMACY_COLUMNS = 'id, name, address, phone, hours, active';
  * @returns {Promise<Pharmacy[]>}
  */
 export async function searchPharmacies(database, { query = '', includeInactive = false }) {
+	// `lower` takes the array's text form, because the planner cannot estimate a subquery's patterns.
 	const { rows } = await database.query(
 		`SELECT ${PHARMACY_COLUMNS} FROM pharmacies
-		WHERE (active OR $2) AND NOT EXISTS (
-			SELECT FROM unnest($1::text[]) AS word
-			WHERE strpos(lower(name || ' ' || address), lower(word)) = 0
-		)
+		WHERE (active OR $2) AND search_text LIKE ALL (lower($1::text)::text[])
 		ORDER BY name, address, id LIMIT $3`,
-		[query.split(/[\s,]+/), includeInactive, MAX_MATCH_COUNT],
+		[query.split(/[\s,]+/).map(buildSubstringPattern), includeInactive, MAX_MATCH_COUNT],
 	);
 	return rows;
 }

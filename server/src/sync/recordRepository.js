@@ -57,12 +57,16 @@ function buildUpsertStatement(collection) {
 		FROM account`;
 }
 
-function toRecord(collection, row) {
-	const fields = row.isDeleted
-		? [...Object.keys(collection.keyFields), 'isDeleted', 'updatedAt']
-		: Object.keys(getFieldTypes(collection));
-	const toJsonValue = (value) => (value instanceof Date ? value.toISOString() : value);
-	return Object.fromEntries(fields.map((field) => [field, toJsonValue(row[field])]));
+function toRecords(collection, rows) {
+	const recordFields = Object.keys(getFieldTypes(collection));
+	const tombstoneFields = [...Object.keys(collection.keyFields), 'isDeleted', 'updatedAt'];
+	return rows.map((row) => {
+		const record = {};
+		for (const field of row.isDeleted ? tombstoneFields : recordFields) {
+			record[field] = row[field] instanceof Date ? row[field].toISOString() : row[field];
+		}
+		return record;
+	});
 }
 
 /**
@@ -101,7 +105,7 @@ export async function findStoredRecords(database, collection, { userId, records 
 		WHERE stored.user_id = $1 ${keyConditions.join(' ')}`,
 		[userId, JSON.stringify(records)],
 	);
-	return rows.map((row) => toRecord(collection, row));
+	return toRecords(collection, rows);
 }
 
 /**
@@ -119,7 +123,7 @@ export async function findRecordPage(database, collection, { userId, cursor, pag
 	);
 	const pageRows = rows.slice(0, pageSize);
 	return {
-		records: pageRows.map((row) => toRecord(collection, row)),
+		records: toRecords(collection, pageRows),
 		cursor: pageRows.at(-1)?.version ?? cursor,
 		hasMore: rows.length > pageSize,
 	};
