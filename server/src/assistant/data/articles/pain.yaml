@@ -12,8 +12,8 @@
     start at the first sign, following the label. See a doctor if cramps keep you from school or
     work, or get worse over time.
   source:
-    name: MedlinePlus, Period Pain
-    url: https://medlineplus.gov/periodpain.html
+    name: Healthwise, Menstrual Cramps
+    url: https://lancastergeneralhealth.org/healthwise-library/condition-categories/first-aid?DocumentId=aq0001&lang=en-us
 
 - id: pain-relievers
   title: Pain relievers
