@@ -59,7 +59,7 @@ test('a declined payment can be retried', async ({ buyerPage }) => {
 test("the buyer sees an admin's shipment and refund", async ({ buyerPage, adminPage }) => {
 	await submitPayment(buyerPage, 'Approve');
 	const title = await buyerPage.getByRole('heading', { name: /^Order #/ }).textContent();
-	await adminPage.getByLabel('Find by order number').fill(title.replace('Order #', ''));
+	await adminPage.getByLabel('Search by order number').fill(title.replace('Order #', ''));
 
 	await clickButtons(adminPage, new RegExp(title), 'Mark as shipped');
 	await adminPage.getByLabel('Tracking number').fill('940010000001');

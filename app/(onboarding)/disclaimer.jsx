@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import StepScreen from '@/components/onboarding/StepScreen';
+import OnboardingStep from '@/components/onboarding/OnboardingStep';
 import Button from '@/components/ui/button';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
@@ -25,7 +25,7 @@ export default function DisclaimerScreen() {
 	}
 
 	return (
-		<StepScreen
+		<OnboardingStep
 			step="disclaimer"
 			footer={<Button label={t('onboarding.disclaimer.accept')} onPress={acceptDisclaimer} />}
 		>
@@ -40,6 +40,6 @@ export default function DisclaimerScreen() {
 					/>
 				))}
 			</ListGroup>
-		</StepScreen>
+		</OnboardingStep>
 	);
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import StepScreen from '@/components/onboarding/StepScreen';
+import OnboardingStep from '@/components/onboarding/OnboardingStep';
 import StorageModeList from '@/components/storage/StorageModeList';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
@@ -16,7 +16,7 @@ export default function StorageChoiceScreen() {
 	const { account } = useLocalSearchParams();
 
 	return (
-		<StepScreen
+		<OnboardingStep
 			step="storage"
 			footer={<Button label={t('common.continue')} onPress={() => router.push('/disclaimer')} />}
 		>
@@ -25,6 +25,6 @@ export default function StorageChoiceScreen() {
 				value={profile.storageMode}
 				onChange={(storageMode) => dispatch(updateProfile({ storageMode }))}
 			/>
-		</StepScreen>
+		</OnboardingStep>
 	);
 }

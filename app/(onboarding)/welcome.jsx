@@ -40,7 +40,7 @@ export default function WelcomeScreen() {
 				<View className="grow items-center justify-center gap-2">
 					<Logo />
 					<Text variant="largeTitle">{t('common.appName')}</Text>
-					<Text className="text-center text-muted">{t('onboarding.welcome.tagline')}</Text>
+					<Text className="max-w-64 text-center text-muted">{t('onboarding.welcome.tagline')}</Text>
 				</View>
 				{!isSessionExpired && (
 					<ListGroup>

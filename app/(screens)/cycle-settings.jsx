@@ -18,6 +18,7 @@ export default function CycleSettingsScreen() {
 	const dispatch = useDispatch();
 	const settings = useSelector(selectSettings);
 	const confirmSharedChange = useConfirmSharedChange();
+	const isFertilityTracked = settings.trackedCategories.includes('fertility');
 	const saveSettings = (changes) => dispatch(updateSettings(changes));
 
 	async function handlePauseChange(isPaused) {
@@ -37,12 +38,14 @@ export default function CycleSettingsScreen() {
 				))}
 			</ListGroup>
 			<ListGroup title={t('settings.predictions.title')}>
-				<SwitchRow
-					title={t('settings.predictions.signs')}
-					subtitle={t('settings.predictions.signsHint')}
-					isOn={settings.useOvulationSigns}
-					onChange={(useOvulationSigns) => saveSettings({ useOvulationSigns })}
-				/>
+				{(isFertilityTracked || settings.useOvulationSigns) && (
+					<SwitchRow
+						title={t('settings.predictions.signs')}
+						subtitle={t('settings.predictions.signsHint')}
+						isOn={settings.useOvulationSigns}
+						onChange={(useOvulationSigns) => saveSettings({ useOvulationSigns })}
+					/>
+				)}
 				<SwitchRow
 					title={t('settings.predictions.pause')}
 					subtitle={t('settings.predictions.pauseHint')}
@@ -55,16 +58,18 @@ export default function CycleSettingsScreen() {
 				value={settings.trackedCategories}
 				onChange={(trackedCategories) => saveSettings({ trackedCategories })}
 			/>
-			<ListGroup title={t('settings.temperature.title')}>
-				{TEMPERATURE_UNITS.map((temperatureUnit) => (
-					<RadioRow
-						key={temperatureUnit}
-						title={t(`settings.temperature.${temperatureUnit}`)}
-						isSelected={temperatureUnit === settings.temperatureUnit}
-						onPress={() => saveSettings({ temperatureUnit })}
-					/>
-				))}
-			</ListGroup>
+			{isFertilityTracked && (
+				<ListGroup title={t('settings.temperature.title')}>
+					{TEMPERATURE_UNITS.map((temperatureUnit) => (
+						<RadioRow
+							key={temperatureUnit}
+							title={t(`settings.temperature.${temperatureUnit}`)}
+							isSelected={temperatureUnit === settings.temperatureUnit}
+							onPress={() => saveSettings({ temperatureUnit })}
+						/>
+					))}
+				</ListGroup>
+			)}
 			<CustomSymptomList
 				value={settings.customSymptoms}
 				onChange={(customSymptoms) => saveSettings({ customSymptoms })}

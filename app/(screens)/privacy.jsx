@@ -12,7 +12,7 @@ import { selectProfile } from '@/store/profileSlice';
 const ONLINE_FEATURES = [
 	{ name: 'sharing', icon: 'people', tone: 'fertile' },
 	{ name: 'assistant', icon: 'chatbubbles', tone: 'pms' },
-	{ name: 'consult', icon: 'medkit', tone: 'period' },
+	{ name: 'consult', icon: 'medkit', tone: 'primary' },
 	{ name: 'shop', icon: 'bag-handle', tone: 'warning' },
 	{ name: 'payment', icon: 'card', tone: 'primary' },
 	{ name: 'email', icon: 'mail', tone: 'primary' },

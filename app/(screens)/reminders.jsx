@@ -5,14 +5,16 @@ import { useDispatch, useSelector } from 'react-redux';
 import Screen from '@/components/layout/Screen';
 import PermissionNotice from '@/components/reminders/PermissionNotice';
 import ReminderRow from '@/components/reminders/ReminderRow';
+import TimerLink from '@/components/timer/TimerLink';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
 import SwitchRow from '@/components/ui/switch-row';
 import { useServices } from '@/context/ServicesProvider';
+import { useIsBirthControlVisible } from '@/hooks/reminders/useIsBirthControlVisible';
 import { getNotificationBody } from '@/locales/getNotificationBody';
 import { openAlarmSettings } from '@/store/reminderActions';
 import { selectReminderSettings, updateReminderSettings } from '@/store/reminderSettingsSlice';
-import { selectReminders } from '@/store/selectors/reminders';
+import { selectReminders, selectUnavailableReasons } from '@/store/selectors/reminders';
 
 const PREVIEW_MESSAGES = [{ key: 'period', values: { count: 2 } }];
 
@@ -25,7 +27,11 @@ export default function RemindersScreen() {
 	const router = useRouter();
 	const dispatch = useDispatch();
 	const { notifications } = useServices();
-	const reminders = useSelector(selectReminders);
+	const unavailableReasons = useSelector(selectUnavailableReasons);
+	const reminders = useSelector(selectReminders).filter(
+		({ id }) => unavailableReasons[id] !== 'untracked',
+	);
+	const isBirthControlVisible = useIsBirthControlVisible();
 	const { isDetailed } = useSelector(selectReminderSettings);
 
 	return (
@@ -34,7 +40,10 @@ export default function RemindersScreen() {
 			<ListGroup title={t('reminders.groups.cycle')} footnote={t('reminders.groups.cycleFootnote')}>
 				{reminders.filter(({ kind }) => kind !== 'log').map(renderReminder)}
 			</ListGroup>
-			<ListGroup title={t('reminders.groups.logging')}>
+			<ListGroup
+				title={t('reminders.groups.logging')}
+				footnote={t('reminders.groups.loggingFootnote')}
+			>
 				{reminders.filter(({ kind }) => kind === 'log').map(renderReminder)}
 			</ListGroup>
 			<ListGroup
@@ -51,18 +60,16 @@ export default function RemindersScreen() {
 				/>
 			</ListGroup>
 			<ListGroup title={t('reminders.groups.other')}>
-				<ListRow
-					icon="shield-checkmark"
-					tone="fertile"
-					title={t('birthControl.title')}
-					onPress={() => router.push('/birth-control')}
-				/>
-				<ListRow
-					icon="timer"
-					tone="period"
-					title={t('timer.title')}
-					onPress={() => router.push('/timer')}
-				/>
+				{isBirthControlVisible && (
+					<ListRow
+						icon="shield-checkmark"
+						tone="fertile"
+						title={t('birthControl.title')}
+						subtitle={t('care.birthControl.hint')}
+						onPress={() => router.push('/birth-control')}
+					/>
+				)}
+				<TimerLink />
 				{notifications.hasAlarmSettings && (
 					<ListRow
 						icon="alarm"

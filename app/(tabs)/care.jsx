@@ -1,13 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import DoctorCard from '@/components/consult/DoctorCard';
 import TabScreen from '@/components/layout/TabScreen';
+import TimerLink from '@/components/timer/TimerLink';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
-import { selectBirthControls } from '@/store/birthControlsSlice';
-import { selectIsTracked } from '@/store/settingsSlice';
+import { useIsBirthControlVisible } from '@/hooks/reminders/useIsBirthControlVisible';
 
 function CareLink({ name, href, ...rowProps }) {
 	const { t } = useTranslation();
@@ -24,11 +23,7 @@ function CareLink({ name, href, ...rowProps }) {
 
 export default function CareScreen() {
 	const { t } = useTranslation();
-	const isBirthControlVisible = useSelector(
-		(state) =>
-			selectIsTracked(state, 'birthControl') ||
-			selectBirthControls(state).some((method) => method.active),
-	);
+	const isBirthControlVisible = useIsBirthControlVisible();
 
 	return (
 		<TabScreen title={t('common.tabs.care')}>
@@ -46,7 +41,7 @@ export default function CareScreen() {
 						href="/birth-control"
 					/>
 				)}
-				<CareLink name="timer" icon="timer" tone="period" href="/timer" />
+				<TimerLink />
 			</ListGroup>
 		</TabScreen>
 	);

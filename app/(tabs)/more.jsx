@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import SupportContact from '@/components/account/SupportContact';
 import TabScreen from '@/components/layout/TabScreen';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
@@ -42,6 +43,7 @@ export default function MoreScreen() {
 					))}
 				</ListGroup>
 			))}
+			<SupportContact />
 			<Text variant="secondary" className="px-4">
 				{t('common.disclaimer')}
 			</Text>

@@ -9,11 +9,11 @@ import { buildOptions } from '@/locales/labels';
 /** @param {{ name: keyof typeof ASSESSMENT_OPTIONS, isMultiple: boolean }} props */
 export default function Question({ name, isMultiple }) {
 	const { t } = useTranslation();
+	const options = buildOptions(ASSESSMENT_OPTIONS[name], `assessment.questions.${name}.options`);
+	if (isMultiple) return <ChecklistField name={name} options={options} />;
+
 	const label = t(`assessment.questions.${name}.label`);
 	const hint = t(`assessment.questions.${name}.hint`, { defaultValue: '' });
-	const options = buildOptions(ASSESSMENT_OPTIONS[name], `assessment.questions.${name}.options`);
-
-	if (isMultiple) return <ChecklistField name={name} label={label} options={options} />;
 	return (
 		<Card title={label} subtitle={hint}>
 			<ChoiceField name={name} label={label} isLabelHidden options={options} />

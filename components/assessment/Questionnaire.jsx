@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import SummaryLink from '@/components/assistant/SummaryLink';
-import Screen from '@/components/layout/Screen';
+import StepScreen from '@/components/layout/StepScreen';
 import OfflineNotice from '@/components/network/OfflineNotice';
+import OnlineButton from '@/components/network/OnlineButton';
 import Button from '@/components/ui/button';
 import ListGroup from '@/components/ui/list-group';
-import Notice from '@/components/ui/notice';
-import Text from '@/components/ui/text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/locales/getErrorMessage';
@@ -53,7 +52,9 @@ export default function Questionnaire({ assessment }) {
 	const isFirstStep = stepIndex === 0;
 	const isLastStep = stepIndex === STEPS.length - 1;
 
-	useDiscardGuard(isDirty);
+	// The steps share one route, so back navigation is turned into the previous step.
+	usePreventRemove(!isFirstStep, () => setStepIndex(stepIndex - 1));
+	useDiscardGuard(isFirstStep && isDirty);
 
 	async function completeStep() {
 		if (!(await form.trigger(step.questions))) return;
@@ -61,49 +62,38 @@ export default function Questionnaire({ assessment }) {
 		else setStepIndex(stepIndex + 1);
 	}
 
-	const footer = (
+	function getStepError() {
+		if (step.questions.some((name) => errors[name])) return t('assessment.validation.step');
+		if (isLastStep && isOnline && assessment.isError) return getErrorMessage(assessment.error);
+		return null;
+	}
+
+	const footer = isLastStep ? (
+		<OnlineButton
+			label={t('assessment.submit')}
+			isLoading={assessment.isPending}
+			onPress={completeStep}
+		/>
+	) : (
 		<>
 			{isFirstStep && urgentSigns.length > 0 && <UrgentSignNotice urgentSigns={urgentSigns} />}
-			{isLastStep && <OfflineNotice />}
-			{isLastStep && isOnline && assessment.isError && (
-				<Notice tone="danger" message={getErrorMessage(assessment.error)} />
-			)}
-			{step.questions.some((name) => errors[name]) && (
-				<Notice tone="danger" message={t('assessment.validation.step')} />
-			)}
-			<View className="flex-row gap-2">
-				{!isFirstStep && (
-					<Button
-						variant="secondary"
-						label={t('assessment.previous')}
-						onPress={() => setStepIndex(stepIndex - 1)}
-					/>
-				)}
-				<Button
-					label={t(isLastStep ? 'assessment.submit' : 'common.continue')}
-					disabled={isLastStep && !isOnline}
-					isLoading={assessment.isPending}
-					onPress={completeStep}
-					className="flex-1"
-				/>
-			</View>
+			<Button label={t('common.continue')} onPress={completeStep} />
 		</>
 	);
 
 	return (
-		<Screen
+		<StepScreen
 			// A new scroll view starts each step at its top.
 			key={step.name}
 			title={t('care.assessment.title')}
+			stepIndex={stepIndex}
+			stepCount={STEPS.length}
+			heading={t(`assessment.steps.${step.name}.title`)}
+			intro={t(`assessment.steps.${step.name}.intro`)}
+			errorMessage={getStepError()}
 			footer={footer}
-			actions={
-				<Text variant="secondary" className="pr-2">
-					{t('assessment.progress', { number: stepIndex + 1, total: STEPS.length })}
-				</Text>
-			}
 		>
 			{isFirstStep && <OfflineNotice />}
-			<Text variant="title">{t(`assessment.steps.${step.name}`)}</Text>
 			<FormProvider {...form}>
 				{step.questions.map((name) => (
 					<Question key={name} name={name} isMultiple={Array.isArray(DEFAULT_VALUES[name])} />
@@ -114,6 +104,6 @@ export default function Questionnaire({ assessment }) {
 					<SummaryLink />
 				</ListGroup>
 			)}
-		</Screen>
+		</StepScreen>
 	);
 }

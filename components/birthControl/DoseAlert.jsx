@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import ConsultButton from '@/components/consult/ConsultButton';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { useCheckDose } from '@/hooks/reminders/useCheckDose';
@@ -10,7 +11,6 @@ import { useTimeZone } from '@/hooks/useTimeZone';
 import { MISSED_AFTER_MS } from '@/lib/birthControl/doses';
 import { selectReminderSettings, updateReminderSettings } from '@/store/reminderSettingsSlice';
 
-import ConsultButton from './ConsultButton';
 import { formatDueTime, getMethodName } from './methodText';
 
 function GuidanceButton({ method }) {
@@ -44,7 +44,7 @@ function MissedDoseNotice({ summary: { method, missedDoses }, isDismissible }) {
 			})}
 		>
 			<GuidanceButton method={method} />
-			<ConsultButton variant="surface" />
+			<ConsultButton reason="birth_control" variant="surface" />
 			<View className="-mb-2 flex-row">
 				<Button
 					variant="dangerGhost"

@@ -14,8 +14,6 @@ import { formatZonedDateTime } from '@/lib/formatZonedTimes';
 import { undoDose } from '@/store/doseActions';
 import { selectDoseHistory } from '@/store/selectors/birthControl';
 
-import { getCheckLabel } from './methodText';
-
 function TakenDoseRow({ dose }) {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
@@ -45,6 +43,9 @@ function TakenDoseRow({ dose }) {
 function MissedDoseRow({ method, dose }) {
 	const { t } = useTranslation();
 	const checkDose = useCheckDose(method);
+	const checkLabel = t(
+		method.type === 'pill' ? 'birthControl.missed.check' : 'birthControl.history.markDone',
+	);
 	const date = formatMediumDate(dose.dueDate);
 
 	return (
@@ -55,9 +56,10 @@ function MissedDoseRow({ method, dose }) {
 			subtitle={t('birthControl.history.missed')}
 			accessory={
 				<Button
-					variant="secondary"
-					label={getCheckLabel(method)}
-					aria-label={`${getCheckLabel(method)}, ${date}`}
+					variant="ghost"
+					className="px-1"
+					label={checkLabel}
+					aria-label={`${checkLabel}, ${date}`}
 					onPress={() => checkDose(dose)}
 				/>
 			}

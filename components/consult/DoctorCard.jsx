@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import Button from '@/components/ui/button';
 import Card from '@/components/ui/card';
 import IconTile from '@/components/ui/icon-tile';
 import ListGroup from '@/components/ui/list-group';
@@ -9,6 +8,7 @@ import ListRow from '@/components/ui/list-row';
 import Text from '@/components/ui/text';
 import { useConsults } from '@/hooks/consults/useConsults';
 
+import ConsultButton from './ConsultButton';
 import ConsultRow from './ConsultRow';
 
 const ENDED_STATUSES = ['closed', 'refunded'];
@@ -27,7 +27,7 @@ export default function DoctorCard() {
 				accessory={<IconTile name="medkit" isLarge />}
 			>
 				<Text>{t('card.message')}</Text>
-				<Button label={t('card.action')} onPress={() => router.push('/consult/new')} />
+				<ConsultButton />
 			</Card>
 			<ListGroup>
 				{consults

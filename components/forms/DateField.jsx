@@ -44,8 +44,8 @@ export default function DateField({ name, label, hint, onChange, ...calendarProp
 	}
 
 	return (
-		<Field hint={hint} error={fieldState.error}>
-			<ListGroup>
+		<Field error={fieldState.error}>
+			<ListGroup footnote={hint}>
 				<DisclosureRow
 					title={label}
 					value={formatMediumDate(field.value)}

@@ -13,8 +13,8 @@ import Field from './Field';
 export default function TimeField({ name, label, hint }) {
 	const { field, fieldState } = useController({ name });
 	return (
-		<Field hint={hint} error={fieldState.error}>
-			<ListGroup>
+		<Field error={fieldState.error}>
+			<ListGroup footnote={hint}>
 				<TimeRow title={label} time={field.value} onChange={field.onChange} />
 			</ListGroup>
 		</Field>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import ConsultButton from '@/components/consult/ConsultButton';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +29,9 @@ export default function PredictionNotices() {
 					icon="time"
 					title={t('home.overdue.title')}
 					message={t(isTestRelevant ? 'home.overdue.messageWithTest' : 'home.overdue.message')}
-				/>
+				>
+					<ConsultButton variant="surface" />
+				</Notice>
 			)}
 			{adjustedStartDate !== null && adjustedStartDate !== expectedStartDate && (
 				<Notice

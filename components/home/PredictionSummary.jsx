@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Text from '@/components/ui/text';
-import { selectDayLog } from '@/store/dayLogsSlice';
 import { selectCycleTimeline } from '@/store/selectors/cycles';
 
 import CycleRing from './CycleRing';
@@ -13,26 +12,25 @@ import {
 	describeExpectedStart,
 	describeRange,
 } from './predictionText';
+import TodayPhase from './TodayPhase';
 
 /** @param {{ prediction: import('@/lib/cycle/predictCycle').Prediction, today: string }} props */
 export default function PredictionSummary({ prediction, today }) {
 	const { t } = useTranslation();
 	const timeline = useSelector((state) => selectCycleTimeline(state, today));
-	const todayLog = useSelector((state) => selectDayLog(state, today));
+	const hasRangePassed = prediction.daysUntilStart < -prediction.rangeDays;
 
 	return (
 		<>
 			<View className="flex-row items-center gap-4">
 				<CycleRing prediction={prediction} timeline={timeline} today={today} />
 				<View className="flex-1 gap-0.5">
-					{todayLog?.isPeriod && (
-						<Text className="text-sm font-semibold text-period">{t('home.onPeriod')}</Text>
-					)}
+					<TodayPhase timeline={timeline} today={today} />
 					<Text variant="title" className="text-xl">
 						{describeCountdown(prediction)}
 					</Text>
 					<Text>{describeExpectedStart(prediction)}</Text>
-					<Text variant="secondary">{describeRange(prediction)}</Text>
+					{!hasRangePassed && <Text variant="secondary">{describeRange(prediction)}</Text>}
 				</View>
 			</View>
 			<Text variant="secondary">{describeBasis(prediction)}</Text>

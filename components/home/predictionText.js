@@ -28,12 +28,12 @@ export function describeExpectedStart({ expectedStartDate, status }) {
  * @param {Prediction} prediction
  * @returns {string}
  */
-export function describeRange({ expectedStartDate, rangeDays }) {
+export function describeRange({ expectedStartDate, rangeDays, basis }) {
 	const range = formatDateRange({
 		startDate: shiftDate(expectedStartDate, -rangeDays),
 		endDate: shiftDate(expectedStartDate, rangeDays),
 	});
-	return i18n.t('home.range', { range });
+	return i18n.t(basis === 'settings' ? 'home.firstGuessRange' : 'home.range', { range });
 }
 
 /**

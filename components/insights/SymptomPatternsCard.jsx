@@ -20,7 +20,7 @@ function PatternRow({ pattern: { symptom, dayCount, phaseCounts }, maxDayCount }
 	const { t } = useTranslation();
 	const phases = Object.keys(PHASE_CLASSES).filter((phase) => phaseCounts[phase] > 0);
 	const breakdown = phases.map(
-		(phase) => `${t(`insights.symptoms.phases.${phase}`)} ${phaseCounts[phase]}`,
+		(phase) => `${t(`insights.symptoms.phases.${phase}`)}: ${phaseCounts[phase]}`,
 	);
 
 	return (

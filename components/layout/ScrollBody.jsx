@@ -8,6 +8,8 @@ import { ScrollView } from 'react-native';
 export default function ScrollBody(props) {
 	return (
 		<ScrollView
+			// Lets a hardware keyboard scroll a body that has no control.
+			focusable
 			className="flex-1"
 			contentContainerClassName="grow gap-4 px-4 pb-6 pt-2"
 			keyboardShouldPersistTaps="handled"

@@ -5,6 +5,8 @@ import EmptyState from '@/components/ui/empty-state';
 import Skeleton from '@/components/ui/skeleton';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
+import { useOfflineMessage } from './useOfflineMessage';
+
 /**
  * Shows a query's loading, offline and error states until it has data.
  *
@@ -16,8 +18,10 @@ import { getErrorMessage } from '@/locales/getErrorMessage';
  */
 export default function QueryView({ query, feature, hasGutter = false, children }) {
 	const { t } = useTranslation();
+	const offlineMessage = useOfflineMessage();
 	if (query.data !== undefined) return children(query.data);
 
+	const stateClassName = hasGutter ? 'mx-4' : undefined;
 	const retryButton = (
 		<Button variant="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
 	);
@@ -27,7 +31,8 @@ export default function QueryView({ query, feature, hasGutter = false, children 
 				icon="cloud-offline"
 				tone="warning"
 				title={t('common.offline.title')}
-				message={t('common.offline.message')}
+				message={offlineMessage}
+				className={stateClassName}
 			>
 				{!query.isPaused && retryButton}
 			</EmptyState>
@@ -40,6 +45,7 @@ export default function QueryView({ query, feature, hasGutter = false, children 
 				tone="danger"
 				title={t('common.loadFailure')}
 				message={getErrorMessage(query.error, feature)}
+				className={stateClassName}
 			>
 				{retryButton}
 			</EmptyState>

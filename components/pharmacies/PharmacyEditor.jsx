@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import EditorSheet from '@/components/forms/EditorSheet';
 import TextField from '@/components/forms/TextField';
+import Card from '@/components/ui/card';
 import { useSavePharmacy } from '@/hooks/pharmacies/usePharmacies';
 import { pharmacySchema } from '@/schemas/pharmacy';
 
@@ -21,24 +22,26 @@ export default function PharmacyEditor({ pharmacy = NEW_PHARMACY }) {
 			form={form}
 			onSave={(fields) => savePharmacy.mutateAsync({ ...fields, id: pharmacy.id })}
 		>
-			<TextField name="name" label={t('pharmacies.fields.name')} autoCapitalize="words" />
-			<TextField
-				name="address"
-				label={t('pharmacies.fields.address')}
-				hint={t('pharmacies.fields.addressHint')}
-				autoCapitalize="words"
-			/>
-			<TextField
-				name="phone"
-				label={t('pharmacies.fields.phone')}
-				hint={t('pharmacies.fields.phoneHint')}
-				inputMode="tel"
-			/>
-			<TextField
-				name="hours"
-				label={t('pharmacies.fields.hours')}
-				placeholder={t('pharmacies.fields.hoursPlaceholder')}
-			/>
+			<Card className="gap-4">
+				<TextField name="name" label={t('pharmacies.fields.name')} autoCapitalize="words" />
+				<TextField
+					name="address"
+					label={t('pharmacies.fields.address')}
+					hint={t('pharmacies.fields.addressHint')}
+					autoCapitalize="words"
+				/>
+				<TextField
+					name="phone"
+					label={t('pharmacies.fields.phone')}
+					hint={t('pharmacies.fields.phoneHint')}
+					inputMode="tel"
+				/>
+				<TextField
+					name="hours"
+					label={t('pharmacies.fields.hours')}
+					placeholder={t('pharmacies.fields.hoursPlaceholder')}
+				/>
+			</Card>
 		</EditorSheet>
 	);
 }

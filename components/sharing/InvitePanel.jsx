@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useCopyText } from '@/components/ui/use-copy-text';
 import { useServices } from '@/context/ServicesProvider';
 import { formatDateTime } from '@/lib/formatDates';
 import { formatInviteCode } from '@/lib/sharing/inviteCodes';
@@ -13,7 +14,8 @@ import { getErrorMessage } from '@/locales/getErrorMessage';
 /** @param {{ invite: { code: string, expiresAt: string } }} props */
 export default function InvitePanel({ invite }) {
 	const { t } = useTranslation();
-	const { clipboard, shareSheet } = useServices();
+	const { shareSheet } = useServices();
+	const copyText = useCopyText(t('sharing.invite.copied'));
 	const formattedCode = formatInviteCode(invite.code);
 	const showError = (error) => showToast(getErrorMessage(error), 'error');
 
@@ -22,10 +24,6 @@ export default function InvitePanel({ invite }) {
 		shareSheet
 			.shareText(t('sharing.invite.message', { link, code: formattedCode }))
 			.catch(showError);
-	}
-
-	function copyCode() {
-		clipboard.copyText(formattedCode).then(() => showToast(t('sharing.invite.copied')), showError);
 	}
 
 	return (
@@ -51,7 +49,7 @@ export default function InvitePanel({ invite }) {
 					icon="copy-outline"
 					className="grow px-2"
 					label={t('sharing.invite.copy')}
-					onPress={copyCode}
+					onPress={() => copyText(formattedCode)}
 				/>
 			</View>
 		</>

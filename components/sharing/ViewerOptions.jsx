@@ -11,17 +11,15 @@ export default function ViewerOptions() {
 	const { t } = useTranslation();
 	const dispatch = useDispatch();
 	return (
-		<>
-			<ListGroup>
-				<ListRow
-					icon="water"
-					tone="period"
-					title={t('sharing.viewer.startTracking')}
-					subtitle={t('sharing.viewer.startTrackingHint')}
-					onPress={() => dispatch(updateProfile({ isViewer: false }))}
-				/>
-			</ListGroup>
+		<ListGroup>
+			<ListRow
+				icon="water"
+				tone="period"
+				title={t('sharing.viewer.startTracking')}
+				subtitle={t('sharing.viewer.startTrackingHint')}
+				onPress={() => dispatch(updateProfile({ isViewer: false }))}
+			/>
 			<DeleteAllButton />
-		</>
+		</ListGroup>
 	);
 }

@@ -16,7 +16,7 @@ const TEXT_FIELDS = [
 	{
 		name: 'line2',
 		nextName: 'city',
-		autoComplete: 'postal-address-extended',
+		autoComplete: 'address-line2',
 		textContentType: 'streetAddressLine2',
 	},
 	{

@@ -44,14 +44,14 @@ export default function CategoryFilter({ category, onChange }) {
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			className="-mx-4"
-			contentContainerClassName="gap-3.5 px-4"
+			contentContainerClassName="gap-3 px-4"
 		>
 			<CategoryOption
 				label={t('shop.allCategories')}
 				isSelected={category === null}
 				onPress={() => onChange(null)}
 			>
-				<View className="h-16 w-16 items-center justify-center rounded-full bg-card">
+				<View className="h-14 w-14 items-center justify-center rounded-full bg-card">
 					<Icon name="apps" size={26} color="muted" />
 				</View>
 			</CategoryOption>
@@ -62,7 +62,7 @@ export default function CategoryFilter({ category, onChange }) {
 					isSelected={category === name}
 					onPress={() => onChange(name)}
 				>
-					<CategoryPicture category={name} className="h-16 w-16 rounded-full" />
+					<CategoryPicture category={name} className="h-14 w-14 rounded-full" />
 				</CategoryOption>
 			))}
 		</ScrollView>

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '@/components/ui/card';
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
-import { useServices } from '@/context/ServicesProvider';
-import { getErrorMessage } from '@/locales/getErrorMessage';
+import { useCopyText } from '@/components/ui/use-copy-text';
 
 import ItemsCard from './ItemsCard';
 import OrderBadges from './OrderBadges';
@@ -14,16 +12,7 @@ import { formatAddress } from './shopText';
 
 function TrackingCard({ trackingNumber }) {
 	const { t } = useTranslation();
-	const { clipboard } = useServices();
-
-	async function copyTrackingNumber() {
-		try {
-			await clipboard.copyText(trackingNumber);
-			showToast(t('shop.tracking.copied'));
-		} catch (error) {
-			showToast(getErrorMessage(error), 'error');
-		}
-	}
+	const copyText = useCopyText(t('shop.tracking.copied'));
 
 	return (
 		<Card
@@ -33,7 +22,7 @@ function TrackingCard({ trackingNumber }) {
 				<IconButton
 					icon="copy-outline"
 					label={t('shop.tracking.copy')}
-					onPress={copyTrackingNumber}
+					onPress={() => copyText(trackingNumber)}
 				/>
 			}
 		/>

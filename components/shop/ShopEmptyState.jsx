@@ -20,11 +20,7 @@ export default function ShopEmptyState({ subject }) {
 			title={t(`shop.${subject}.emptyTitle`)}
 			message={t(`shop.${subject}.emptyMessage`)}
 		>
-			<Button
-				variant="secondary"
-				label={t('shop.browse')}
-				onPress={() => router.dismissTo('/shop')}
-			/>
+			<Button label={t('shop.browse')} onPress={() => router.dismissTo('/shop')} />
 		</EmptyState>
 	);
 }

@@ -6,6 +6,8 @@ import ItemList from '@/components/layout/ItemList';
 import Screen from '@/components/layout/Screen';
 import ExactAlarmNotice from '@/components/reminders/ExactAlarmNotice';
 import PermissionNotice from '@/components/reminders/PermissionNotice';
+import Card from '@/components/ui/card';
+import SectionTitle from '@/components/ui/section-title';
 import Text from '@/components/ui/text';
 import { selectFinishedTimers } from '@/store/timersSlice';
 
@@ -30,16 +32,18 @@ export default function TimerFrame({ children, ...screenProps }) {
 				data={finishedTimers}
 				renderItem={renderTimer}
 				ListHeaderComponent={
-					<View className="gap-4">
+					<View className="-mb-2 gap-4">
 						<PermissionNotice deniedMessage={t('timer.cannotAlert')} />
 						<ExactAlarmNotice />
 						{children}
-						<Text variant="heading" className="pt-2">
-							{t('timer.history.title')}
-						</Text>
+						<SectionTitle>{t('timer.history.title')}</SectionTitle>
 					</View>
 				}
-				ListEmptyComponent={<Text variant="secondary">{t('timer.history.empty')}</Text>}
+				ListEmptyComponent={
+					<Card>
+						<Text variant="secondary">{t('timer.history.empty')}</Text>
+					</Card>
+				}
 			/>
 		</Screen>
 	);

@@ -13,10 +13,10 @@ export default function ToxicShockCard() {
 			subtitle={t('timer.toxicShock.intro')}
 			className="bg-background"
 		>
-			<BulletList items={t('timer.toxicShock.signs', { returnObjects: true })} />
 			<Text variant="label" className="text-danger">
 				{t('timer.toxicShock.action')}
 			</Text>
+			<BulletList items={t('timer.toxicShock.signs', { returnObjects: true })} />
 		</Card>
 	);
 }

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { mergeClassNames } from '@/lib/mergeClassNames';
+
 import IconTile from './icon-tile';
 import Text from './text';
 
@@ -11,11 +13,14 @@ import Text from './text';
  * @param {import('./tones').Tone} [props.tone]
  * @param {string} props.title
  * @param {string} props.message
+ * @param {string} [props.className]
  * @param {import('react').ReactNode} [props.children] Buttons.
  */
-export default function EmptyState({ icon, tone, title, message, children }) {
+export default function EmptyState({ icon, tone, title, message, className, children }) {
 	return (
-		<View className="grow items-center justify-center gap-3 px-4 py-8">
+		<View
+			className={mergeClassNames('grow items-center justify-center gap-3 px-4 py-8', className)}
+		>
 			<IconTile name={icon} tone={tone} isLarge />
 			<Text variant="heading" className="text-center">
 				{title}

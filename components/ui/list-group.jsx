@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
+import SectionTitle from './section-title';
 import Text from './text';
 
 /**
@@ -11,11 +12,7 @@ import Text from './text';
 export default function ListGroup({ title, footnote, children }) {
 	return (
 		<View className="gap-2">
-			{title ? (
-				<Text role="heading" variant="secondary" className="px-4 font-semibold">
-					{title}
-				</Text>
-			) : null}
+			{title ? <SectionTitle>{title}</SectionTitle> : null}
 			<View className="overflow-hidden rounded-2xl bg-card">
 				{Children.toArray(children).map((row, index) => (
 					<Fragment key={row.key}>

@@ -29,29 +29,31 @@ export default function OverflowMenu({ label, items }) {
 			<DropdownMenu.Portal>
 				<OverlayLayer>
 					<DropdownMenu.Overlay style={StyleSheet.absoluteFill}>
-						<DropdownMenu.Content align="end" insets={insets}>
-							<View
-								style={variables}
-								className="w-60 overflow-hidden rounded-2xl border border-border bg-background"
-							>
-								{items.map((item) => (
-									<DropdownMenu.Item
-										key={item.label}
-										onPress={item.onPress}
-										className="active:bg-card"
-									>
-										<View className="min-h-12 flex-row items-center gap-3 px-4">
-											<Icon
-												name={item.icon}
-												size={20}
-												color={item.isDestructive ? 'danger' : 'foreground'}
-											/>
-											<Text className={item.isDestructive ? 'flex-1 text-danger' : 'flex-1'}>
-												{item.label}
-											</Text>
-										</View>
-									</DropdownMenu.Item>
-								))}
+						<DropdownMenu.Content asChild align="end" insets={insets}>
+							<View>
+								<View
+									style={variables}
+									className="w-60 overflow-hidden rounded-2xl border border-border bg-background"
+								>
+									{items.map((item) => (
+										<DropdownMenu.Item
+											key={item.label}
+											onPress={item.onPress}
+											className="active:bg-card"
+										>
+											<View className="min-h-12 flex-row items-center gap-3 px-4">
+												<Icon
+													name={item.icon}
+													size={20}
+													color={item.isDestructive ? 'danger' : 'foreground'}
+												/>
+												<Text className={item.isDestructive ? 'flex-1 text-danger' : 'flex-1'}>
+													{item.label}
+												</Text>
+											</View>
+										</DropdownMenu.Item>
+									))}
+								</View>
 							</View>
 						</DropdownMenu.Content>
 					</DropdownMenu.Overlay>

@@ -42,6 +42,7 @@ const services = {
 	shareSheet: createFakeShareSheet(),
 	// A browser cannot send the Authorization header over WebSocket.
 	socketTransports: ['polling'],
+	supportEmail: 'support@sorrel.test',
 	timePicker: createFakeTimePicker(),
 };
 

@@ -2,7 +2,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import StepScreen from '@/components/onboarding/StepScreen';
+import OnboardingStep from '@/components/onboarding/OnboardingStep';
 import TrackedCategoryList from '@/components/settings/TrackedCategoryList';
 import Button from '@/components/ui/button';
 import { completeSetup } from '@/store/onboardingActions';
@@ -15,11 +15,11 @@ export default function CategorySetupScreen() {
 	const finishSetup = handleSubmit((answers) => dispatch(completeSetup(answers)));
 
 	return (
-		<StepScreen
+		<OnboardingStep
 			step="categories"
 			footer={<Button label={t('onboarding.categories.finish')} onPress={finishSetup} />}
 		>
 			<TrackedCategoryList value={field.value} onChange={field.onChange} />
-		</StepScreen>
+		</OnboardingStep>
 	);
 }

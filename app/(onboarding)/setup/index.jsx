@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import StepScreen from '@/components/onboarding/StepScreen';
+import OnboardingStep from '@/components/onboarding/OnboardingStep';
 import LengthRow from '@/components/settings/LengthRow';
 import Button from '@/components/ui/button';
 import ListGroup from '@/components/ui/list-group';
@@ -28,7 +28,7 @@ export default function CycleSetupScreen() {
 	}
 
 	return (
-		<StepScreen
+		<OnboardingStep
 			step="cycle"
 			footer={<Button label={t('common.continue')} onPress={() => router.push('/setup/periods')} />}
 		>
@@ -60,6 +60,6 @@ export default function CycleSetupScreen() {
 					))}
 				</ListGroup>
 			)}
-		</StepScreen>
+		</OnboardingStep>
 	);
 }

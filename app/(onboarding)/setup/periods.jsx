@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import MonthCalendar from '@/components/calendar/MonthCalendar';
-import StepScreen from '@/components/onboarding/StepScreen';
+import OnboardingStep from '@/components/onboarding/OnboardingStep';
 import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { useToday } from '@/hooks/useToday';
@@ -27,6 +27,7 @@ export default function PeriodSetupScreen() {
 	const [visibleDate, setVisibleDate] = useState(null);
 	const { field } = useController({ name: 'periodStartDates' });
 	const periodLength = useWatch({ name: 'avgPeriodLen' });
+	const isNewToPeriods = useWatch({ name: 'isNewToPeriods' });
 	const periods = field.value.map((startDate) => getPeriodRange({ startDate, periodLength }));
 	const isPeriodDay = (date) =>
 		date <= today && periods.some((period) => isDateInRange(date, period));
@@ -46,15 +47,18 @@ export default function PeriodSetupScreen() {
 		}
 	}
 
+	const skipKey = isNewToPeriods
+		? 'onboarding.periods.unknownOrNone'
+		: 'onboarding.periods.unknown';
 	const hasPeriods = periods.length > 0 || importedCycles.length > 0;
 	return (
-		<StepScreen
+		<OnboardingStep
 			step="periods"
 			footer={
 				<>
 					<Button
 						variant={hasPeriods ? 'primary' : 'secondary'}
-						label={t(hasPeriods ? 'common.continue' : 'onboarding.periods.unknown')}
+						label={t(hasPeriods ? 'common.continue' : skipKey)}
 						onPress={() => router.push('/setup/categories')}
 					/>
 					<Button
@@ -87,6 +91,6 @@ export default function PeriodSetupScreen() {
 					message={t('onboarding.periods.addMore')}
 				/>
 			)}
-		</StepScreen>
+		</OnboardingStep>
 	);
 }

@@ -12,6 +12,7 @@ import Screen from '@/components/layout/Screen';
 import ScrollBody from '@/components/layout/ScrollBody';
 import ExactAlarmNotice from '@/components/reminders/ExactAlarmNotice';
 import PermissionNotice from '@/components/reminders/PermissionNotice';
+import Button from '@/components/ui/button';
 import EmptyState from '@/components/ui/empty-state';
 import FloatingAddButton from '@/components/ui/floating-add-button';
 import { useMethodSummaries } from '@/hooks/reminders/useMethodSummaries';
@@ -36,6 +37,22 @@ export default function BirthControlScreen() {
 	const router = useRouter();
 	const methods = useSelector(selectBirthControls);
 	const summaries = useMethodSummaries();
+	const openEditor = () => router.push('/birth-control-method');
+
+	if (methods.length === 0) {
+		return (
+			<Screen title={t('birthControl.title')}>
+				<EmptyState
+					icon="shield-checkmark"
+					tone="fertile"
+					title={t('birthControl.empty.title')}
+					message={t('birthControl.empty.message')}
+				>
+					<Button label={t('birthControl.add')} onPress={openEditor} />
+				</EmptyState>
+			</Screen>
+		);
+	}
 
 	return (
 		<Screen title={t('birthControl.title')} isScrollable={false}>
@@ -54,21 +71,10 @@ export default function BirthControlScreen() {
 					.map((method) => (
 						<MethodCard key={method.id} method={method} />
 					))}
-				{methods.length === 0 && (
-					<EmptyState
-						icon="shield-checkmark"
-						tone="fertile"
-						title={t('birthControl.empty.title')}
-						message={t('birthControl.empty.message')}
-					/>
-				)}
 				{/* Keeps the last card clear of the floating button. */}
 				<View className="h-14" />
 			</ScrollBody>
-			<FloatingAddButton
-				label={t('birthControl.add')}
-				onPress={() => router.push('/birth-control-method')}
-			/>
+			<FloatingAddButton label={t('birthControl.add')} onPress={openEditor} />
 		</Screen>
 	);
 }

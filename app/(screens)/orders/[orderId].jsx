@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import SupportContact from '@/components/account/SupportContact';
 import OnlineButton from '@/components/network/OnlineButton';
 import OrderActionButton from '@/components/shop/OrderActionButton';
 import OrderDetails from '@/components/shop/OrderDetails';
@@ -42,6 +43,7 @@ export default function OrderScreen() {
 				<>
 					<OrderStatusNotice order={order} />
 					<OrderDetails order={order} />
+					<SupportContact />
 					{CANCELLABLE_ORDER_STATUSES.includes(order.status) && (
 						<OrderActionButton
 							order={order}

@@ -136,3 +136,12 @@ it('retries a failed server deletion after 30 seconds', async () => {
 
 	expect(screen.getByText('Your data was deleted from our server')).toBeOnTheScreen();
 });
+
+it('copies the support address', async () => {
+	const { services } = await renderApp({ url: '/more' });
+	const copyText = jest.spyOn(services.clipboard, 'copyText');
+
+	await pressButton(/support address/);
+
+	expect(copyText).toHaveBeenCalledWith('support@sorrel.test');
+});

@@ -193,6 +193,15 @@ describe('the health assessment', () => {
 		expect(screen.getAllByText('Choose an answer.')).toHaveLength(2);
 	});
 
+	it('goes back one step and keeps its answers', async () => {
+		await renderScreen('/assessment');
+		await answerQuestions();
+
+		await pressButton('Back');
+
+		expect(screen.getByRole('checkbox', { name: 'Feeling tired for weeks' })).toBeChecked();
+	});
+
 	it('offers 911 for an urgent sign even while offline', async () => {
 		const { services } = await renderScreen('/assessment');
 		await goOffline(services);

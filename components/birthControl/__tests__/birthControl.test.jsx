@@ -92,7 +92,7 @@ it('undoes a check on Home', async () => {
 it('checks a missed dose in the history', async () => {
 	await renderWithPill({ url: `/birth-control/${METHOD_ID}/history`, now: '2026-06-16T12:00' });
 
-	await pressButton('Taken, Jun 15, 2026');
+	await pressButton('Mark as taken, Jun 15, 2026');
 
 	expect(screen.getByText('Checked Jun 16, 12:00 PM')).toBeOnTheScreen();
 });

@@ -32,6 +32,39 @@ describe('the today card', () => {
 		expect(screen.getByText('Likely Apr 17 – May 7')).toBeOnTheScreen();
 	});
 
+	it('drops the range once it has passed', async () => {
+		await renderHistory({ cycleLengths: [22, 40, 25] }, { now: '2026-05-08T12:00' });
+
+		expect(screen.queryByText('Likely Apr 17 – May 7')).toBeNull();
+	});
+
+	it.each([
+		['2026-06-03', 'On your period'],
+		['2026-06-12', 'You may be fertile'],
+		['2026-06-15', 'You may ovulate today'],
+		['2026-06-26', 'You may have PMS'],
+	])('names the phase on %s as "%s"', async (date, expectedText) => {
+		await renderHistory({ startDates: ['2026-06-01'], periodLength: 3 }, { now: `${date}T12:00` });
+
+		expect(screen.getByText(expectedText)).toBeOnTheScreen();
+	});
+
+	it('leads from an overdue period to a doctor', async () => {
+		await renderHistory({ startDates: ['2026-05-01'] });
+
+		await pressButton('Talk to a doctor');
+
+		expect(screen).toHavePathname('/consult/new');
+	});
+
+	it('leads to the product timer during a period', async () => {
+		await renderHistory({ startDates: ['2026-06-14'], periodLength: 1 });
+
+		await pressButton(/Product timer/);
+
+		expect(screen).toHavePathname('/timer');
+	});
+
 	it('advances the cycle day at midnight', async () => {
 		await renderHistory({ startDates: ['2026-06-06'] }, { now: '2026-06-15T23:59' });
 

@@ -57,7 +57,9 @@ it('turns off sex and fertility for someone whose periods just started', async (
 	const { readState } = await openSetup();
 
 	await setSwitch('My periods just started', true);
-	await skipSetup();
+	for (const name of ['Continue', 'Not sure, or no period yet', 'Start tracking']) {
+		await pressButton(name);
+	}
 
 	const { settings } = await readState();
 	expect(settings.trackedCategories).toEqual([

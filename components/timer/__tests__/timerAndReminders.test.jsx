@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { updateSettings } from '@/store/settingsSlice';
 import { createTestServices } from '@/test/createTestServices';
 import { createFakeNotifications } from '@/test/fakes/notifications';
 import { buildDayLogs } from '@/test/history';
@@ -142,6 +143,17 @@ describe('reminders', () => {
 			.getAllByText(/^(Log your|Your period may)/)
 			.map(({ props }) => props.children);
 		expect(texts).toEqual(['Your period may start tomorrow.', 'Log your sleep.']);
+	});
+
+	it('lists no reminder for an untracked category', async () => {
+		await renderApp({
+			url: '/reminders',
+			actions: [updateSettings({ trackedCategories: ['mood'] })],
+		});
+
+		const names = screen.getAllByRole('switch').map(({ props }) => props['aria-label']);
+
+		expect(names).toEqual(['Upcoming period', 'Log period', 'Log mood', 'Show details']);
 	});
 
 	it('schedules a reminder at the chosen time, after asking for permission', async () => {

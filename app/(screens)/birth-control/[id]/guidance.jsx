@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import ConsultButton from '@/components/birthControl/ConsultButton';
 import MissedDoseGuidance from '@/components/birthControl/MissedDoseGuidance';
 import MissingMethod from '@/components/birthControl/MissingMethod';
+import ConsultButton from '@/components/consult/ConsultButton';
 import Screen from '@/components/layout/Screen';
 import { selectMethod } from '@/store/selectors/birthControl';
 
@@ -14,7 +14,10 @@ export default function GuidanceScreen() {
 	const method = useSelector((state) => selectMethod(state, id));
 
 	return (
-		<Screen title={t('birthControl.guidance.title')} footer={<ConsultButton />}>
+		<Screen
+			title={t('birthControl.guidance.title')}
+			footer={<ConsultButton reason="birth_control" />}
+		>
 			{method ? <MissedDoseGuidance method={method} /> : <MissingMethod />}
 		</Screen>
 	);

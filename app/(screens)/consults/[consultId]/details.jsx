@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import SupportContact from '@/components/account/SupportContact';
 import ChangePharmacyButton from '@/components/consult/ChangePharmacyButton';
 import ConsultLoader from '@/components/consult/ConsultLoader';
 import IntakeSummary from '@/components/consult/IntakeSummary';
@@ -23,6 +24,7 @@ export default function ConsultDetailsScreen() {
 						<ListRow title={t('price')} value={formatPrice(consult.priceCents)} />
 						<ListRow title={t('reference')} value={consult.reference} />
 					</ListGroup>
+					<SupportContact />
 					<PharmacyCard pharmacy={consult.pharmacy}>
 						<ChangePharmacyButton consult={consult} />
 					</PharmacyCard>

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import SignOutButton from '@/components/account/SignOutButton';
-import TabScreen from '@/components/layout/TabScreen';
+import AdminTabScreen from '@/components/admin/AdminTabScreen';
 import OrderList from '@/components/shop/OrderList';
 import Chip from '@/components/ui/chip';
 import EmptyState from '@/components/ui/empty-state';
@@ -21,48 +20,52 @@ export default function AdminOrdersScreen() {
 	const query = useAdminOrders(isSearching ? { number: Number(numberText) } : { status });
 	const emptyKey = isSearching ? 'admin.orders.noMatch' : 'admin.orders.empty';
 
+	const filters = (
+		<>
+			{' '}
+			<SearchInput
+				label={t('admin.orders.search')}
+				keyboardType="number-pad"
+				maxLength={MAX_ORDER_NUMBER_LENGTH}
+				value={numberText}
+				onChangeText={(text) => setNumberText(text.replace(/\D/g, ''))}
+			/>
+			{!isSearching && (
+				<ScrollView
+					horizontal
+					role="radiogroup"
+					aria-label={t('shop.order.status')}
+					showsHorizontalScrollIndicator={false}
+					className="-mx-4"
+					contentContainerClassName="gap-2 px-4"
+				>
+					{STATUS_FILTERS.map((name) => (
+						<Chip
+							key={name}
+							role="radio"
+							label={t(`admin.orders.filters.${name}`)}
+							isSelected={name === status}
+							onPress={() => setStatus(name)}
+						/>
+					))}
+				</ScrollView>
+			)}
+		</>
+	);
+
 	return (
-		<TabScreen title={t('admin.tabs.index')} actions={<SignOutButton />} isScrollable={false}>
-			<View className="gap-3 px-4 py-2">
-				<SearchInput
-					label={t('admin.orders.search')}
-					keyboardType="number-pad"
-					maxLength={MAX_ORDER_NUMBER_LENGTH}
-					value={numberText}
-					onChangeText={(text) => setNumberText(text.replace(/\D/g, ''))}
-				/>
-				{!isSearching && (
-					<ScrollView
-						horizontal
-						role="radiogroup"
-						aria-label={t('shop.order.status')}
-						showsHorizontalScrollIndicator={false}
-						className="-mx-4"
-						contentContainerClassName="gap-2 px-4"
-					>
-						{STATUS_FILTERS.map((name) => (
-							<Chip
-								key={name}
-								role="radio"
-								label={t(`admin.orders.filters.${name}`)}
-								isSelected={name === status}
-								onPress={() => setStatus(name)}
-							/>
-						))}
-					</ScrollView>
-				)}
-			</View>
+		<AdminTabScreen name="index" filters={filters}>
 			<OrderList
 				query={query}
 				basePath="/admin/orders"
 				emptyState={
 					<EmptyState
-						icon="receipt"
+						icon={isSearching ? 'search' : 'receipt'}
 						title={t(`${emptyKey}.title`)}
 						message={t(`${emptyKey}.message`)}
 					/>
 				}
 			/>
-		</TabScreen>
+		</AdminTabScreen>
 	);
 }

@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import AdminTabScreen from '@/components/admin/AdminTabScreen';
 import ItemList from '@/components/layout/ItemList';
-import TabScreen from '@/components/layout/TabScreen';
 import OfflineNotice from '@/components/network/OfflineNotice';
 import QueryView from '@/components/network/QueryView';
 import AdminPharmacyCard from '@/components/pharmacies/AdminPharmacyCard';
@@ -13,6 +12,7 @@ import FloatingAddButton from '@/components/ui/floating-add-button';
 import SearchInput from '@/components/ui/search-input';
 import Text from '@/components/ui/text';
 import { useAdminPharmacySearch } from '@/hooks/pharmacies/usePharmacies';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 // The most pharmacies that one search returns.
 const MAX_MATCH_COUNT = 50;
@@ -20,29 +20,28 @@ const MAX_MATCH_COUNT = 50;
 export default function AdminPharmaciesScreen() {
 	const { t } = useTranslation();
 	const router = useRouter();
+	const isOnline = useIsOnline();
 	const [searchText, setSearchText] = useState('');
 	const query = useAdminPharmacySearch(searchText);
-	const emptyKey = searchText.trim() ? 'pharmacies.noMatches' : 'pharmacies.empty';
+	const isSearching = searchText.trim() !== '';
+	const emptyKey = isSearching ? 'pharmacies.noMatches' : 'pharmacies.empty';
+
+	const filters = (
+		<SearchInput label={t('pharmacies.search')} value={searchText} onChangeText={setSearchText} />
+	);
 
 	return (
-		<TabScreen title={t('pharmacies.title')} isScrollable={false}>
-			<View className="px-4 py-2">
-				<SearchInput
-					label={t('pharmacies.search')}
-					value={searchText}
-					onChangeText={setSearchText}
-				/>
-			</View>
+		<AdminTabScreen name="pharmacies" filters={filters}>
 			<QueryView query={query} hasGutter>
 				{(pharmacies) => (
 					<ItemList
 						data={pharmacies}
 						keyboardDismissMode="on-drag"
 						renderItem={({ item }) => <AdminPharmacyCard pharmacy={item} />}
-						ListHeaderComponent={query.isPaused ? OfflineNotice : null}
+						ListHeaderComponent={isOnline ? null : <OfflineNotice />}
 						ListEmptyComponent={
 							<EmptyState
-								icon="storefront"
+								icon={isSearching ? 'search' : 'storefront'}
 								title={t(`${emptyKey}.title`)}
 								message={t(`${emptyKey}.message`)}
 							/>
@@ -61,6 +60,6 @@ export default function AdminPharmaciesScreen() {
 				label={t('pharmacies.add')}
 				onPress={() => router.push('/admin/pharmacy')}
 			/>
-		</TabScreen>
+		</AdminTabScreen>
 	);
 }

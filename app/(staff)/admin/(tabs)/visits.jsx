@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import AdminTabScreen from '@/components/admin/AdminTabScreen';
 import BilledConsultCard from '@/components/consult/BilledConsultCard';
-import TabScreen from '@/components/layout/TabScreen';
 import PagedList from '@/components/network/PagedList';
 import EmptyState from '@/components/ui/empty-state';
 import SearchInput from '@/components/ui/search-input';
@@ -21,28 +20,29 @@ export default function AdminVisitsScreen() {
 		setReferencePrefix(text.replace(/[^a-z\d]/gi, '').slice(0, REFERENCE_LENGTH));
 	}
 
+	const filters = (
+		<SearchInput
+			label={t('search')}
+			autoCapitalize="characters"
+			value={referencePrefix}
+			onChangeText={handleSearch}
+		/>
+	);
+
 	return (
-		<TabScreen title={t('title')} isScrollable={false}>
-			<View className="px-4 py-2">
-				<SearchInput
-					label={t('search')}
-					autoCapitalize="characters"
-					value={referencePrefix}
-					onChangeText={handleSearch}
-				/>
-			</View>
+		<AdminTabScreen name="visits" filters={filters}>
 			<PagedList
 				query={query}
 				renderItem={({ item }) => <BilledConsultCard consult={item} />}
 				emptyState={
 					<EmptyState
-						icon="receipt"
+						icon={referencePrefix ? 'search' : 'medkit'}
 						title={t(`${emptyKey}.title`)}
 						message={t(`${emptyKey}.message`)}
 					/>
 				}
 				loadMoreLabel={t('loadMore')}
 			/>
-		</TabScreen>
+		</AdminTabScreen>
 	);
 }
