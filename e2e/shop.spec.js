@@ -56,17 +56,21 @@ test('a declined payment can be retried', async ({ buyerPage }) => {
 	await expect(buyerPage.getByText('Thanks for your order')).toBeVisible();
 });
 
-test("the buyer sees an admin's shipment and refund", async ({ buyerPage, adminPage }) => {
-	await submitPayment(buyerPage, 'Approve');
-	const title = await buyerPage.getByRole('heading', { name: /^Order #/ }).textContent();
-	await adminPage.getByLabel('Search by order number').fill(title.replace('Order #', ''));
+test(
+	"the buyer sees an admin's shipment and refund",
+	{ lock: 'admin@sorrel.test' },
+	async ({ buyerPage, adminPage }) => {
+		await submitPayment(buyerPage, 'Approve');
+		const title = await buyerPage.getByRole('heading', { name: /^Order #/ }).textContent();
+		await adminPage.getByLabel('Search by order number').fill(title.replace('Order #', ''));
 
-	await clickButtons(adminPage, new RegExp(title), 'Mark as shipped');
-	await adminPage.getByLabel('Tracking number').fill('940010000001');
-	await clickButtons(adminPage, 'Save', 'Refund order', 'Refund $24.00');
-	await adminPage.getByText('Refund started').waitFor();
-	await buyerPage.reload();
+		await clickButtons(adminPage, new RegExp(title), 'Mark as shipped');
+		await adminPage.getByLabel('Tracking number').fill('940010000001');
+		await clickButtons(adminPage, 'Save', 'Refund order', 'Refund $24.00');
+		await adminPage.getByText('Refund started').waitFor();
+		await buyerPage.reload();
 
-	await expect(buyerPage.getByText('940010000001')).toBeVisible();
-	await expect(buyerPage.getByText('$24.00 is going back to your card')).toBeVisible();
-});
+		await expect(buyerPage.getByText('940010000001')).toBeVisible();
+		await expect(buyerPage.getByText('$24.00 is going back to your card')).toBeVisible();
+	},
+);

@@ -7,6 +7,7 @@ import TextField from '@/components/forms/TextField';
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { useRequestEmailCode } from '@/hooks/account/useRequestEmailCode';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 import { codeFormSchema } from '@/schemas/account';
 
@@ -17,6 +18,9 @@ export default function CodeForm({ email, onSubmit, onChangeEmail }) {
 	const { t } = useTranslation();
 	const codeRequest = useRequestEmailCode();
 	const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
+	const resentMessage = codeRequest.isSuccess ? t('account.code.resent', { email }) : null;
+
+	useAnnouncement(resentMessage);
 
 	function showError(error) {
 		form.setError('code', { message: getErrorMessage(error, 'account') });
@@ -30,9 +34,7 @@ export default function CodeForm({ email, onSubmit, onChangeEmail }) {
 
 	return (
 		<FormProvider {...form}>
-			<Text aria-live="polite" className="text-muted">
-				{t(codeRequest.isSuccess ? 'account.code.resent' : 'account.code.intro', { email })}
-			</Text>
+			<Text className="text-muted">{resentMessage ?? t('account.code.intro', { email })}</Text>
 			<TextField
 				name="code"
 				label={t('account.code.label')}

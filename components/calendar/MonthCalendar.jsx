@@ -1,6 +1,6 @@
 import { addMonths, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -61,7 +61,9 @@ export default function MonthCalendar({
 	const monthRange = getMonthRange(visibleDate);
 
 	function shiftMonth(monthCount) {
-		onVisibleDateChange(toDateString(addMonths(parseISO(monthRange.startDate), monthCount)));
+		const date = toDateString(addMonths(parseISO(monthRange.startDate), monthCount));
+		onVisibleDateChange(date);
+		AccessibilityInfo.announceForAccessibility(formatMonth(date));
 	}
 
 	const swipeGesture = Gesture.Pan()
@@ -72,7 +74,7 @@ export default function MonthCalendar({
 	return (
 		<View className="rounded-2xl bg-card px-2 pb-2 pt-1">
 			<View className="min-h-12 flex-row items-center">
-				<Text variant="heading" aria-live="polite" className="flex-1 pl-2">
+				<Text variant="heading" className="flex-1 pl-2">
 					{formatMonth(visibleDate)}
 				</Text>
 				{!hasYearButtons && !isDateInRange(today, monthRange) && (

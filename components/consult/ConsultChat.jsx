@@ -9,6 +9,7 @@ import QueryView from '@/components/network/QueryView';
 import Card from '@/components/ui/card';
 import Text from '@/components/ui/text';
 import { MAX_MESSAGE_LENGTH } from '@/constants/consult';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatTime } from '@/lib/formatDates';
@@ -38,7 +39,9 @@ export default function ConsultChat({
 	const isOnline = useIsOnline();
 	const { draft, setDraft } = chat;
 	const isActive = consult.status === 'active';
+	const connectionText = t(isOnline ? 'connecting' : 'offline');
 
+	useAnnouncement(isActive && !chat.isConnected ? connectionText : null);
 	useDiscardGuard(isActive && (draft.trim() !== '' || chat.unsentMessages.length > 0));
 
 	function handleSend(text) {
@@ -90,7 +93,7 @@ export default function ConsultChat({
 				<View className="gap-2 px-4 pb-4 pt-2">
 					{!chat.isConnected && (
 						<Text role="alert" className="text-center text-sm font-medium text-warning">
-							{t(isOnline ? 'connecting' : 'offline')}
+							{connectionText}
 						</Text>
 					)}
 					<MessageComposer

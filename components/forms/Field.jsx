@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import Text from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /**
  * The label, hint and error around one control.
@@ -12,6 +13,8 @@ import Text from '@/components/ui/text';
  * @param {import('react').ReactNode} props.children
  */
 export default function Field({ label, hint, error, children }) {
+	useAnnouncement(error?.message);
+
 	return (
 		<View className="gap-2">
 			{label ? <Text className="text-sm font-semibold">{label}</Text> : null}

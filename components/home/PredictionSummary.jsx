@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -16,7 +15,6 @@ import TodayPhase from './TodayPhase';
 
 /** @param {{ prediction: import('@/lib/cycle/predictCycle').Prediction, today: string }} props */
 export default function PredictionSummary({ prediction, today }) {
-	const { t } = useTranslation();
 	const timeline = useSelector((state) => selectCycleTimeline(state, today));
 	const hasRangePassed = prediction.daysUntilStart < -prediction.rangeDays;
 

@@ -8,6 +8,7 @@ import { selectProfile } from '@/store/profileSlice';
 
 import AppFrame from './AppFrame';
 import BackgroundTasks from './BackgroundTasks';
+import RenderFailureScreen from './RenderFailureScreen';
 
 /** Decides which route groups the user can reach. The first one available is the start screen. */
 export default function RootNavigator() {
@@ -19,7 +20,10 @@ export default function RootNavigator() {
 	return (
 		<AppLockGate appearance={appearance}>
 			<AppFrame appearance={appearance}>
-				<Stack screenOptions={{ headerShown: false }}>
+				<Stack
+					screenOptions={{ headerShown: false }}
+					unstable_screenErrorBoundary={RenderFailureScreen}
+				>
 					<Stack.Protected guard={isStaff}>
 						<Stack.Screen name="(staff)" />
 					</Stack.Protected>

@@ -23,6 +23,7 @@ export default function TabsLayout({ tabs, keyPrefix }) {
 		<Tabs
 			screenOptions={{
 				headerShown: false,
+				tabBarAllowFontScaling: false,
 				tabBarInactiveTintColor: colors.muted,
 				tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
 				tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

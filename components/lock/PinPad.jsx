@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { mergeClassNames } from '@/lib/mergeClassNames';
 import { PIN_LENGTH } from '@/lib/pinPolicy';
 
@@ -56,13 +57,8 @@ export default function PinPad({
 	const [digits, setDigits] = useState('');
 	const visibleError = digits === '' ? errorMessage : undefined;
 
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(title);
-	}, [title]);
-
-	useEffect(() => {
-		if (visibleError) AccessibilityInfo.announceForAccessibility(visibleError);
-	}, [visibleError]);
+	useAnnouncement(title);
+	useAnnouncement(visibleError);
 
 	function appendDigit(digit) {
 		const pin = digits + digit;

@@ -21,7 +21,7 @@ export default function Card({ title, subtitle, accessory, className, children }
 						<Text variant="heading">{title}</Text>
 						{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
 					</View>
-					{accessory}
+					{accessory ? <View className="max-w-[50%]">{accessory}</View> : null}
 				</View>
 			) : null}
 			{children}

@@ -1,7 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { ConfirmContext } from '@/context/ConfirmContext';
 import { useTheme } from '@/context/ThemeProvider';
@@ -65,7 +65,10 @@ export default function ConfirmProvider({ children }) {
 
 	return (
 		<ConfirmContext value={confirm}>
-			{children}
+			{/* TalkBack could otherwise reach the screen behind the dialog. */}
+			<View collapsable={false} aria-hidden={request !== null} className="flex-1">
+				{children}
+			</View>
 			{request && <ConfirmationPrompt options={request.options} onAnswer={handleAnswer} />}
 		</ConfirmContext>
 	);

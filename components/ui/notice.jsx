@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { mergeClassNames } from '@/lib/mergeClassNames';
 
 import Icon from './icon';
@@ -20,6 +21,8 @@ const DEFAULT_ICONS = { warning: 'warning', danger: 'alert-circle' };
  * @param {import('react').ReactNode} [props.children] Buttons, usually of the `surface` variant.
  */
 export default function Notice({ tone = 'primary', icon, title, message, className, children }) {
+	useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : null);
+
 	return (
 		<View className={mergeClassNames('gap-3 rounded-2xl p-4', TINT_CLASSES[tone], className)}>
 			<View accessible role={tone === 'danger' ? 'alert' : undefined} className="flex-row gap-3">

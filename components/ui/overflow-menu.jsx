@@ -1,5 +1,5 @@
 import * as DropdownMenu from '@rn-primitives/dropdown-menu';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/ThemeProvider';
@@ -22,6 +22,7 @@ export default function OverflowMenu({ label, items }) {
 			<DropdownMenu.Trigger
 				role="button"
 				aria-label={label}
+				onPress={Keyboard.dismiss}
 				className="h-11 w-11 items-center justify-center active:opacity-60"
 			>
 				<Icon name="ellipsis-horizontal" color="muted" />

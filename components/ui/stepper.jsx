@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import IconButton from './icon-button';
 import Text from './text';
@@ -13,22 +13,28 @@ import Text from './text';
  */
 export default function Stepper({ label, value, range, onChange }) {
 	const { t } = useTranslation();
+
+	function changeValue(nextValue) {
+		onChange(nextValue);
+		AccessibilityInfo.announceForAccessibility(String(nextValue));
+	}
+
 	return (
 		<View className="flex-row items-center rounded-full bg-background">
 			<IconButton
 				icon="remove"
 				label={t('common.decrease', { label })}
 				disabled={value <= range.min}
-				onPress={() => onChange(value - 1)}
+				onPress={() => changeValue(value - 1)}
 			/>
-			<Text variant="label" aria-live="polite" className="min-w-7 text-center">
+			<Text variant="label" className="min-w-7 text-center">
 				{value}
 			</Text>
 			<IconButton
 				icon="add"
 				label={t('common.increase', { label })}
 				disabled={value >= range.max}
-				onPress={() => onChange(value + 1)}
+				onPress={() => changeValue(value + 1)}
 			/>
 		</View>
 	);

@@ -4,6 +4,7 @@ import { Text as NativeText } from 'react-native';
 import { mergeClassNames } from '@/lib/mergeClassNames';
 
 const HEADING_VARIANTS = ['largeTitle', 'title', 'heading'];
+const MAX_HEADING_SCALE = 2;
 
 const getTextClasses = cva('text-foreground', {
 	variants: {
@@ -25,9 +26,11 @@ const getTextClasses = cva('text-foreground', {
  * }} props
  */
 export default function Text({ variant = 'body', className, ...props }) {
+	const isHeading = HEADING_VARIANTS.includes(variant);
 	return (
 		<NativeText
-			role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+			role={isHeading ? 'heading' : undefined}
+			maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
 			className={mergeClassNames(getTextClasses({ variant }), className)}
 			{...props}
 		/>

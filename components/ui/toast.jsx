@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -30,6 +30,8 @@ const TOAST_CONFIG = {
  * @param {'success' | 'error'} [type]
  */
 export function showToast(message, type = 'success') {
+	// The keyboard would cover the toast.
+	Keyboard.dismiss();
 	Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
 	AccessibilityInfo.announceForAccessibility(message);
 }

@@ -8,7 +8,7 @@ import { clickButtons } from './app';
  *
  * @param {Page} page
  * @param {string} email In lower case. A new code replaces the last, so parallel tests need
- *   different addresses.
+ *   different addresses, or a test lock named after the address.
  */
 export async function submitEmailCode(page, email) {
 	await page.getByLabel('Email address').fill(email);

@@ -1,7 +1,9 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { addQuestion, requestAnswer } from '@/store/assistantActions';
+import { selectAssistantMessages } from '@/store/assistantMessagesSlice';
 
 const MUTATION_KEY = ['assistant', 'answer'];
 
@@ -16,10 +18,13 @@ const MUTATION_KEY = ['assistant', 'answer'];
 export function useAnswerRequest() {
 	const dispatch = useDispatch();
 	const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-	const { mutate, error } = useMutation({
+	const { mutate, error, isSuccess } = useMutation({
 		mutationKey: MUTATION_KEY,
 		mutationFn: () => dispatch(requestAnswer()),
 	});
+	const lastMessage = useSelector(selectAssistantMessages).at(-1);
+
+	useAnnouncement(isSuccess && lastMessage?.role === 'assistant' ? lastMessage.text : null);
 
 	function sendQuestion(text) {
 		dispatch(addQuestion(text));

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useRouter, useSegments } from 'expo-router';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -26,13 +26,20 @@ export function useNotificationResponses() {
 	const { notifications } = useServices();
 	const { isOnboarded } = useSelector(selectProfile);
 
-	const isCovered = useContext(CoverContext);
+	const isSheetOpen = useSegments().includes('(sheets)');
+	const isCovered = useContext(CoverContext) || isSheetOpen;
 	const pendingScreenRef = useRef(null);
 
-	// Navigation waits for the app lock, since iOS could present a new sheet above its cover.
+	function openPath(path) {
+		// Navigating to Home from a pushed screen would stack a second copy of the tabs.
+		if (path === '/' && router.canDismiss()) router.dismissTo(path);
+		else router.navigate(path);
+	}
+
+	// Navigation waits for the app lock, and for a sheet, inside which iOS would present the screen.
 	const openPendingScreen = useEffectEvent(() => {
 		if (isCovered || pendingScreenRef.current === null) return;
-		if (isOnboarded) router.navigate(getScreenPath(pendingScreenRef.current));
+		if (isOnboarded) openPath(getScreenPath(pendingScreenRef.current));
 		pendingScreenRef.current = null;
 	});
 

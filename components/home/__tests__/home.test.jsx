@@ -3,6 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { buildDayLogs } from '@/test/history';
 import { advanceTime, pressButton, renderApp, setSwitch } from '@/test/renderApp';
 
+import * as predictionText from '../predictionText';
+
 function renderHistory(history, options) {
 	return renderApp({ dayLogs: buildDayLogs(history), ...options });
 }
@@ -164,4 +166,34 @@ it('shows a failed write', async () => {
 	await pressButton('Period started');
 
 	expect(screen.getByText("Your latest changes aren't saved")).toBeOnTheScreen();
+});
+
+describe('a screen that throws while rendering', () => {
+	let describeBasis;
+
+	beforeEach(() => {
+		jest.spyOn(console, 'error').mockImplementation(() => {});
+		describeBasis = jest.spyOn(predictionText, 'describeBasis').mockImplementation(() => {
+			throw new Error('Render failure');
+		});
+		return renderHistory({ startDates: ['2026-06-01'] });
+	});
+
+	afterEach(() => {
+		describeBasis.mockRestore();
+		console.error.mockRestore();
+	});
+
+	it('leaves the other tabs reachable', () => {
+		expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+		expect(screen.getByLabelText('More')).toBeOnTheScreen();
+	});
+
+	it('recovers on a retry', async () => {
+		describeBasis.mockRestore();
+
+		await pressButton('Try again');
+
+		expect(screen.getByText('Expected Jun 29')).toBeOnTheScreen();
+	});
 });

@@ -12,7 +12,16 @@ import { METHOD_ID, putMethod } from '@/test/reminders';
 import { useNotificationResponses } from '../useNotificationResponses';
 
 const mockNavigate = jest.fn();
-jest.mock('expo-router', () => ({ useRouter: () => ({ navigate: mockNavigate }) }));
+const mockDismissTo = jest.fn();
+const mockUseSegments = jest.fn();
+jest.mock('expo-router', () => ({
+	useRouter: () => ({
+		navigate: mockNavigate,
+		dismissTo: mockDismissTo,
+		canDismiss: () => mockUseSegments()[0] !== '(tabs)',
+	}),
+	useSegments: () => mockUseSegments(),
+}));
 
 const TAKEN_RESPONSE = {
 	action: 'taken',
@@ -24,7 +33,8 @@ function ResponseListener() {
 	return null;
 }
 
-async function renderListener({ isCovered }) {
+async function renderListener({ isCovered, segments = ['(tabs)'] }) {
+	mockUseSegments.mockReturnValue(segments);
 	jest.useFakeTimers();
 	const services = createTestServices();
 	const subscribeToResponses = jest.spyOn(services.notifications, 'subscribeToResponses');
@@ -61,6 +71,22 @@ it.each([
 	emitResponse({ action: 'open', data: { screen } });
 
 	expect(mockNavigate.mock.calls).toEqual([[expectedPath]]);
+});
+
+it('returns to Home from a pushed screen', async () => {
+	const { emitResponse } = await renderListener({ isCovered: false, segments: ['(screens)'] });
+
+	emitResponse({ action: 'open', data: { screen: 'home' } });
+
+	expect(mockDismissTo.mock.calls).toEqual([['/']]);
+});
+
+it('opens no screen while a sheet is open', async () => {
+	const { emitResponse } = await renderListener({ isCovered: false, segments: ['(sheets)'] });
+
+	emitResponse({ action: 'open', data: { screen: 'timer' } });
+
+	expect(mockNavigate).not.toHaveBeenCalled();
 });
 
 describe('while the app is locked', () => {
