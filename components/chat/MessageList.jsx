@@ -13,6 +13,7 @@ export default function MessageList({ messages, renderMessage, header, footer, .
 	return (
 		<FlatList
 			inverted
+			focusable
 			data={[...messages].reverse()}
 			keyExtractor={(message) => message.id}
 			renderItem={({ item }) => renderMessage(item)}

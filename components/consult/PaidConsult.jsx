@@ -11,11 +11,11 @@ import Notice from '@/components/ui/notice';
 import Text from '@/components/ui/text';
 import { useConsultChat } from '@/hooks/consults/useConsultChat';
 import { formatDateTime } from '@/lib/formatDates';
-import { formatPrice } from '@/lib/formatPrice';
 
 import ChangePharmacyButton from './ChangePharmacyButton';
 import ConsultChat from './ConsultChat';
 import PrescriptionCard from './PrescriptionCard';
+import RefundNotice from './RefundNotice';
 import WaitingRoom from './WaitingRoom';
 
 /**
@@ -87,15 +87,7 @@ export default function PaidConsult({ consult }) {
 					ownRole="patient"
 					renderPrescription={renderPrescription}
 					header={doctor && <Notice icon="lock-closed" message={t('chat.intro')} />}
-					footer={
-						status === 'refunded' && (
-							<Notice
-								icon="card"
-								title={t('refunded.title')}
-								message={t('refunded.message', { price: formatPrice(consult.priceCents) })}
-							/>
-						)
-					}
+					footer={status === 'refunded' && <RefundNotice consult={consult} />}
 				/>
 			)}
 		</Screen>

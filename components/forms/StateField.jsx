@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import TextField from './TextField';
 
@@ -14,7 +15,7 @@ export default function StateField({ name, label }) {
 			name={name}
 			label={label}
 			placeholder={t('common.statePlaceholder')}
-			autoComplete="postal-address-region"
+			autoComplete={Platform.select({ android: 'postal-address-region' })}
 			textContentType="addressState"
 			autoCapitalize="words"
 			autoCorrect={false}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/button';
 import EmptyState from '@/components/ui/empty-state';
 import Skeleton from '@/components/ui/skeleton';
+import { useGoBack } from '@/hooks/useGoBack';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
 import { useOfflineMessage } from './useOfflineMessage';
@@ -18,6 +19,7 @@ import { useOfflineMessage } from './useOfflineMessage';
  */
 export default function QueryView({ query, feature, hasGutter = false, children }) {
 	const { t } = useTranslation();
+	const goBack = useGoBack();
 	const offlineMessage = useOfflineMessage();
 	if (query.data !== undefined) return children(query.data);
 
@@ -47,7 +49,11 @@ export default function QueryView({ query, feature, hasGutter = false, children 
 				message={getErrorMessage(query.error, feature)}
 				className={stateClassName}
 			>
-				{retryButton}
+				{query.error.code === 'not_found' ? (
+					<Button variant="secondary" label={t('common.goBack')} onPress={goBack} />
+				) : (
+					retryButton
+				)}
 			</EmptyState>
 		);
 	}

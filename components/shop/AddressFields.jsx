@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import StateField from '@/components/forms/StateField';
 import TextField from '@/components/forms/TextField';
@@ -22,7 +22,7 @@ const TEXT_FIELDS = [
 	{
 		name: 'city',
 		nextName: 'state',
-		autoComplete: 'postal-address-locality',
+		autoComplete: Platform.select({ android: 'postal-address-locality' }),
 		textContentType: 'addressCity',
 	},
 ];

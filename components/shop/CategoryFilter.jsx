@@ -44,7 +44,7 @@ export default function CategoryFilter({ category, onChange }) {
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			className="-mx-4"
-			contentContainerClassName="gap-3 px-4"
+			contentContainerClassName="gap-[18px] px-4"
 		>
 			<CategoryOption
 				label={t('shop.allCategories')}

@@ -34,7 +34,7 @@ export default function OrderActionButton({
 			title: t(`${keyPrefix}.title`),
 			message: t(`${keyPrefix}.message`, values),
 			confirmLabel: t(`${keyPrefix}.confirm`, values),
-			cancelLabel: t('shop.order.goBack'),
+			cancelLabel: t('common.goBack'),
 			isDestructive,
 		});
 		if (!isConfirmed) return;

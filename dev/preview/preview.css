@@ -3,8 +3,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 	background-color: #fff !important;
 }
 
-/* Tailwind's reset overrides `placeholderTextColor`. */
-::placeholder {
+/* Tailwind's reset gives an empty input a light gray in place of `placeholderTextColor`. */
+:placeholder-shown {
 	color: var(--placeholderTextColor) !important;
 }
 

@@ -131,6 +131,14 @@ describe('a waiting consult', () => {
 
 		expect(http.history.post).toMatchObject([{ url: '/consults/consult-1/refund' }]);
 	});
+
+	it('keeps the advice on red flags after a refund', async () => {
+		const intake = { ...INTAKE, redFlags: ['kidneyInfection'] };
+
+		await renderConsult({ status: 'refunded', doctor: null, intake });
+
+		expect(await screen.findByText('See a doctor in person today')).toBeOnTheScreen();
+	});
 });
 
 describe('the chat', () => {

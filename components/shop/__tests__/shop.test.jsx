@@ -42,6 +42,17 @@ describe('browsing', () => {
 		expect(screen.queryByText('Menstrual cup')).toBeNull();
 	});
 
+	it('offers the way back from a product that no longer exists', async () => {
+		await renderApp({
+			url: `/products/${CUP.id}`,
+			mockHttp: (http) => http.onGet().reply(404, { error: { code: 'not_found' } }),
+		});
+
+		await pressButton('Go back');
+
+		expect(screen).toHavePathname('/');
+	});
+
 	it('creates no account', async () => {
 		const { http } = await renderShop({ url: '/shop' });
 

@@ -6,20 +6,18 @@ import OfferCard from '@/components/consult/intake/OfferCard';
 import IntakeSummary from '@/components/consult/IntakeSummary';
 import PharmacyCard from '@/components/consult/PharmacyCard';
 import RedFlagAdvice from '@/components/consult/RedFlagAdvice';
+import OnlineButton from '@/components/network/OnlineButton';
 import QueryView from '@/components/network/QueryView';
-import Button from '@/components/ui/button';
 import Notice from '@/components/ui/notice';
 import { ADULT_AGE } from '@/constants/consult';
 import { useConsultDraft } from '@/hooks/consults/useConsultDraft';
 import { useConsultPayment } from '@/hooks/consults/useConsultPayment';
 import { useConsultOffer } from '@/hooks/consults/useConsults';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { calculateAge } from '@/lib/consult/birthDate';
 import { formatPrice } from '@/lib/formatPrice';
 
 export default function ReviewStep() {
 	const { t } = useTranslation();
-	const isOnline = useIsOnline();
 	const { id, reason, pharmacy, getIntake, markPaid } = useConsultDraft();
 	const intake = getIntake();
 	const offerQuery = useConsultOffer(intake?.state);
@@ -28,10 +26,9 @@ export default function ReviewStep() {
 
 	const offer = offerQuery.data;
 	const payButton = offer?.isPaymentAvailable && offer.isStateCovered && (
-		<Button
+		<OnlineButton
 			label={t('consult.pay', { price: formatPrice(offer.priceCents) })}
 			isLoading={isPaying}
-			disabled={!isOnline}
 			onPress={() =>
 				startPayment({ id, reason, intake, pharmacy, expectedPriceCents: offer.priceCents })
 			}
@@ -39,11 +36,7 @@ export default function ReviewStep() {
 	);
 
 	return (
-		<IntakeStep
-			step="review"
-			errorMessage={isOnline ? failureMessage : t('common.errors.offline')}
-			footer={payButton}
-		>
+		<IntakeStep step="review" errorMessage={failureMessage} footer={payButton}>
 			<RedFlagAdvice redFlags={intake.redFlags} />
 			<QueryView query={offerQuery}>
 				{() => <OfferCard offer={offer} state={intake.state} />}
