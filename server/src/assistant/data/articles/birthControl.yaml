@@ -26,8 +26,8 @@
   text: >-
     Combined pills have estrogen and progestin, and mini pills only progestin. Take one at the same
     time every day. When you start, use condoms for the first 7 days unless your leaflet says
-    otherwise. Estrogen isn't safe if you've had a blood clot or migraine with aura, or if you smoke
-    and are 35 or older.
+    otherwise. Estrogen isn't safe if you've had a blood clot or migraine with aura, have high blood
+    pressure, or smoke and are 35 or older.
   source:
     name: CDC, Contraception
     url: https://www.cdc.gov/reproductivehealth/contraception/index.htm
@@ -44,7 +44,8 @@
     missed pill needs no backup. After two or more, use condoms for 7 days. If that was in the last
     hormone week, skip the break and start a new pack. If it was in week 1 and you had sex in the
     past 5 days, ask about emergency contraception. Most mini pills count as missed after 3 hours:
-    use condoms for 2 days. Check your pack's leaflet too.
+    use condoms for 2 days, and ask about emergency contraception if you've had sex. Check your
+    pack's leaflet too.
   source:
     name: CDC, US Selected Practice Recommendations for Contraceptive Use, 2024
     url: https://pmc.ncbi.nlm.nih.gov/articles/PMC11340200
@@ -60,8 +61,8 @@
   text: >-
     Spotting, nausea, sore breasts and headaches are common at first, and usually settle within
     about 3 months. The pill causes little or no weight gain. If a side effect or mood change
-    bothers you, ask a doctor about switching. Chest pain, trouble breathing or one swollen leg is
-    an emergency.
+    bothers you, ask a doctor about switching. Chest pain, trouble breathing, a sudden severe
+    headache or one swollen leg is an emergency.
   source:
     name: Mayo Clinic, Birth Control Pill FAQ
     url: https://www.mayoclinic.org/healthy-living/birth-control/in-depth/birth-control-pill/art-20045136
@@ -159,7 +160,8 @@
   text: >-
     You wear a new patch each week for 3 weeks, then go a week without. It releases estrogen and
     progestin through the skin of the belly, buttock or upper body, never the breasts. If it's been
-    off for over a day, put on a new one, use condoms for 7 days and check the leaflet.
+    off for over a day, put on a new one as week 1, use condoms for 7 days and check the leaflet.
+    Ask about emergency contraception if you had sex in the past 5 days.
   source:
     name: CDC, Contraception
     url: https://www.cdc.gov/reproductivehealth/contraception/index.htm
@@ -170,8 +172,9 @@
     ring, vaginal ring, nuvaring, annovera, ring fell out, eluryng, ring slipped
   text: >-
     The ring sits in the vagina for 3 weeks, then comes out for one. It releases estrogen and
-    progestin. If it slips out, rinse it and put it back. If it was out for over 3 hours (2 for
-    Annovera), use condoms for 7 days and check the leaflet.
+    progestin. If it slips out, rinse it and put it back. If it was out for over 3 hours (for
+    Annovera, 2 in total over the 3 weeks), use condoms for 7 days and check the leaflet. Ask about
+    emergency contraception if you had sex in the past 5 days.
   source:
     name: CDC, Contraception
     url: https://www.cdc.gov/reproductivehealth/contraception/index.htm
@@ -235,7 +238,9 @@
   text: >-
     The pills work by delaying ovulation, so your next period may be up to a week early or late.
     Spotting and nausea are common. If you throw up within 3 hours, ask a pharmacist about another
-    dose. They don't cover later sex. Take a pregnancy test if you have no period within 3 weeks.
+    dose. They don't cover later sex. After ella, wait 5 days before using hormonal birth control,
+    and use condoms until your next period. Take a pregnancy test if you have no period within 3
+    weeks.
   source:
-    name: Contraception Info, Emergency Contraception Pills
-    url: https://www.contraceptioninfo.eu/node/22
+    name: CDC, US Selected Practice Recommendations for Contraceptive Use, 2024
+    url: https://pmc.ncbi.nlm.nih.gov/articles/PMC11340200

@@ -11,8 +11,8 @@
     before ovulation and on the day itself. The timing shifts from cycle to cycle, so a predicted
     window is not birth control.
   source:
-    name: Med Art Studios, Fertility Tracking Basics
-    url: https://medartstudios.zendesk.com/hc/en-us/articles/222685988-Fertility-Tracking-Basics-Trying-to-Conceive
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: pregnancy-chances
   title: When pregnancy can happen
@@ -28,8 +28,8 @@
     Kissing, oral sex and pools can't cause it. After unprotected sex, emergency contraception works
     for up to 5 days.
   source:
-    name: Med Art Studios, Fertility Tracking Basics
-    url: https://medartstudios.zendesk.com/hc/en-us/articles/222685988-Fertility-Tracking-Basics-Trying-to-Conceive
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: basal-temperature
   title: Basal body temperature
@@ -43,8 +43,8 @@
     readings in a row suggest that you've ovulated. Illness, alcohol and poor sleep can throw it
     off.
   source:
-    name: Med Art Studios, Fertility Tracking Basics
-    url: https://medartstudios.zendesk.com/hc/en-us/articles/222685988-Fertility-Tracking-Basics-Trying-to-Conceive
+    name: Office on Women's Health, Trying to Conceive
+    url: https://www.womenshealth.gov/pregnancy/you-get-pregnant/trying-conceive
 
 - id: cervical-mucus
   title: Discharge through your cycle
@@ -57,8 +57,8 @@
     stretchy, like raw egg white, just before ovulation, then thicker and drier afterward. See a
     doctor if it's green, gray or clumpy, smells strong, or comes with itching or burning.
   source:
-    name: Med Art Studios, Fertility Tracking Basics
-    url: https://medartstudios.zendesk.com/hc/en-us/articles/222685988-Fertility-Tracking-Basics-Trying-to-Conceive
+    name: Office on Women's Health, Trying to Conceive
+    url: https://www.womenshealth.gov/pregnancy/you-get-pregnant/trying-conceive
 
 - id: ovulation-tests
   title: Ovulation tests
@@ -70,8 +70,8 @@
     test at about the same time daily. Ovulation usually follows 12 to 36 hours after the first
     positive. With PCOS, a test can be positive without ovulation.
   source:
-    name: Reference.com, How Do You Determine Your Fertile Days
-    url: https://www.reference.com/health/determine-fertile-days-conceive-2a9cbdba8b0ed5ed
+    name: MedlinePlus, Ovulation Home Test
+    url: https://medlineplus.gov/ency/article/007062.htm
 
 - id: trying-to-conceive
   title: Getting ready for pregnancy

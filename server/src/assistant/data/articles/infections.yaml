@@ -8,7 +8,7 @@
     A urinary tract infection (UTI) can cause burning when you pee, a constant urge to go, and
     cloudy or smelly pee. A doctor can confirm it and prescribe antibiotics, which usually help
     within days. Fever, chills, vomiting, or pain in the back or side can mean it has reached a
-    kidney, and needs care in person today.
+    kidney, and needs care in person today, at the emergency room if you're pregnant.
   source:
     name: MedlinePlus, Urinary Tract Infections
     url: https://medlineplus.gov/urinarytractinfections.html
@@ -68,8 +68,8 @@
     you like. Douches, sprays and scented products upset the natural balance and make irritation and
     infection more likely. Removing pubic hair is a choice, and isn't needed to be clean.
   source:
-    name: Center for Young Women's Health, Douching
-    url: https://youngwomenshealth.org/2017/09/19/i-was-recently-told-by-a-friend-its-not-safe-to-douche-because-it-does-more-harm-than-good/
+    name: girlshealth.gov, Douching
+    url: https://www.girlshealth.gov/body/grooming/douche.html
 
 - id: sti-testing
   title: STIs and getting tested

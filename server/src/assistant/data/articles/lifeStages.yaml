@@ -25,8 +25,8 @@
     some toilet paper and ask the nurse, a teacher or a friend. A sweatshirt around the waist hides
     a leak. Nobody can tell by looking that you have your period.
   source:
-    name: Norton Healthcare, Pads, Tampons, School, Life
-    url: https://nortonhealthcare.com/news/pads-tampons-school-life-you-got-this/
+    name: NHS Blackpool Teaching Hospitals, Periods
+    url: https://www.bfwh.nhs.uk/our-services/school-nurses/children-and-young-people/periods/
 
 - id: talking-about-periods
   title: Talking to an adult about periods
@@ -40,8 +40,8 @@
     period and I need some pads." A text or a note works too. If home doesn't feel right, a school
     nurse or doctor can help.
   source:
-    name: KidsHealth, 5 Things to Know About Periods
-    url: https://kidshealth.org/HumanaLouisiana/en/kids/five-period.html
+    name: NHS Blackpool Teaching Hospitals, Periods
+    url: https://www.bfwh.nhs.uk/our-services/school-nurses/children-and-young-people/periods/
 
 - id: perimenopause
   title: Perimenopause and menopause

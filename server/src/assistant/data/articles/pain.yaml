@@ -12,8 +12,8 @@
     start at the first sign, following the label. See a doctor if cramps keep you from school or
     work, or get worse over time.
   source:
-    name: Healthwise, Menstrual Cramps
-    url: https://lancastergeneralhealth.org/healthwise-library/condition-categories/first-aid?DocumentId=aq0001&lang=en-us
+    name: NHS, Period Pain
+    url: https://www.nhs.uk/symptoms/period-pain/
 
 - id: pain-relievers
   title: Pain relievers
@@ -54,10 +54,11 @@
   text: >-
     Some people feel a twinge or ache low on one side when an ovary releases an egg, about two weeks
     before a period. It lasts from minutes to a day or so, and can switch sides. Heat or a pain
-    reliever helps. See a doctor if it gets worse or lasts 3 days.
+    reliever helps. See a doctor if it gets worse or lasts 3 days. Go to the emergency room if it's
+    sudden and strong, or you could be pregnant.
   source:
-    name: StayWell, Mid-Cycle Pain
-    url: https://healthplan.healthhub.org/obgyn/symptoms/mid-cycle-pain-mittelschmerz
+    name: NHS, Ovulation Pain
+    url: https://www.nhs.uk/conditions/ovulation-pain/
 
 - id: pelvic-pain
   title: Pelvic pain outside your period
@@ -69,7 +70,7 @@
   text: >-
     Pain low in the belly can come from the uterus, ovaries, bladder, bowel or muscles, so finding
     the cause takes an exam. Note when it comes and what it feels like, and see a doctor if it keeps
-    returning. If you could be pregnant, get it checked today.
+    returning. If you could be pregnant, go to the emergency room.
   source:
     name: MedlinePlus, Pelvic Pain
     url: https://medlineplus.gov/pelvicpain.html

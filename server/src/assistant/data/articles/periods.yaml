@@ -30,8 +30,8 @@
     to 45. A few days' difference from month to month is common. See a doctor if yours are often
     outside that range or change a lot.
   source:
-    name: WebMD, Menstrual Blood Problems
-    url: https://www.webmd.com/women/guide/menstrual-blood-problems-clots-color-and-thickness
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: period-length
   title: How long a period lasts
@@ -47,8 +47,8 @@
     now and then is common, especially with hormonal birth control. See a doctor if you bleed for
     more than 7 days. If a period is much lighter than usual and you could be pregnant, take a test.
   source:
-    name: WebMD, Menstrual Blood Problems
-    url: https://www.webmd.com/women/guide/menstrual-blood-problems-clots-color-and-thickness
+    name: NHS, Periods
+    url: https://www.nhs.uk/conditions/periods/
 
 - id: late-period
   title: A late or missed period
@@ -65,8 +65,8 @@
     it in a week if it's negative and there's still no period. See a doctor if you go 3 months
     without one.
   source:
-    name: Contraceptive Central, Understanding Missed or Delayed Periods
-    url: https://contraceptivecentral.co.uk/?p=34
+    name: NHS, Missed or Late Periods
+    url: https://www.nhs.uk/symptoms/missed-or-late-periods/
 
 - id: irregular-periods
   title: Irregular periods
@@ -80,11 +80,11 @@
   text: >-
     Cycles are often uneven in the first years of periods, after a pregnancy, around a change in
     birth control and before menopause. Stress, weight changes, PCOS and thyroid problems can shift
-    them too. Log each period, and see a doctor if they're often under 21 or over 45 days apart, or
-    if a steady pattern suddenly changes.
+    them too. Log each period, and see a doctor if they're often under 24 or over 38 days apart (21
+    and 45 in the first few years), or if a steady pattern suddenly changes.
   source:
-    name: Contraceptive Central, Understanding Missed or Delayed Periods
-    url: https://contraceptivecentral.co.uk/?p=34
+    name: NHS, Irregular Periods
+    url: https://www.nhs.uk/symptoms/irregular-periods/
 
 - id: heavy-periods
   title: Heavy periods
@@ -113,8 +113,8 @@
     the body, so brown is common at the start and the end. Color alone is rarely a problem. See a
     doctor if it's gray, smells bad or comes with itching.
   source:
-    name: WebMD, Menstrual Blood Problems
-    url: https://www.webmd.com/women/guide/menstrual-blood-problems-clots-color-and-thickness
+    name: NHS, Periods
+    url: https://www.nhs.uk/conditions/periods/
 
 - id: period-clots
   title: Clots in period blood
@@ -126,8 +126,8 @@
     can keep it liquid. See a doctor if you pass clots the size of a quarter or bigger, or a lot of
     them.
   source:
-    name: WebMD, Menstrual Blood Problems
-    url: https://www.webmd.com/women/guide/menstrual-blood-problems-clots-color-and-thickness
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: spotting
   title: Spotting between periods

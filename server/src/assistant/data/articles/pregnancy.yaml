@@ -11,8 +11,8 @@
     the reading time usually means positive. If it's negative and your period doesn't come, test
     again in a few days.
   source:
-    name: Contraception Choices, Pregnancy Testing
-    url: https://www.contraceptionchoices.org/coronavirus-and-sexual-health-services/pregnancy-testing
+    name: NHS, Doing a Pregnancy Test
+    url: https://www.nhs.uk/pregnancy/trying-for-a-baby/doing-a-pregnancy-test/
 
 - id: early-pregnancy-signs
   title: Early signs of pregnancy
@@ -26,8 +26,8 @@
     more. PMS can feel almost the same, so symptoms can't settle it. A home test can, from the day
     your period is due.
   source:
-    name: Nottinghamshire Sexual Health, Pregnancy Testing
-    url: http://www.notinghamshiresexualhealth.co.uk/pregnancy-testing/
+    name: Office on Women's Health, Stages of Pregnancy
+    url: https://www.womenshealth.gov/pregnancy/youre-pregnant-now-what/stages-pregnancy
 
 - id: prenatal-care
   title: After a positive test
@@ -56,8 +56,8 @@
     gives a better estimate, especially if your cycles are irregular. Few babies arrive on the exact
     day.
   source:
-    name: Quebec National Institute of Public Health, Due Date
-    url: https://www.inspq.qc.ca/es/node/20982
+    name: Office on Women's Health, Stages of Pregnancy
+    url: https://www.womenshealth.gov/pregnancy/youre-pregnant-now-what/stages-pregnancy
 
 - id: folic-acid
   title: Folic acid and prenatal vitamins

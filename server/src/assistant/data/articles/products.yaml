@@ -57,8 +57,8 @@
     too long, take it out now, and go to the emergency room if you get a fever, vomiting, a rash or
     faintness.
   source:
-    name: Penn State PRO Wellness, Tampon Safety 101
-    url: http://prowellness.vmhost.psu.edu/tampon-safety-101
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: stuck-product
   title: A stuck tampon or cup
@@ -72,8 +72,8 @@
     push as if pooping, and feel for it with a finger. With a cup, pinch the base to break the seal
     first. Don't use tools. If it won't come out, go to a clinic today. They do this all the time.
   source:
-    name: Love Essex, Menstrual Cups
-    url: https://www.loveessex.org/ideas/love-your-period/menstrual-cups
+    name: NHS, What If I Forget to Remove My Tampon?
+    url: https://www.nhs.uk/common-health-questions/womens-health/what-if-i-forget-to-remove-my-tampon/
 
 - id: cups-and-discs
   title: Menstrual cups and discs
@@ -82,13 +82,13 @@
     sterilize, cup leaks, empty cup, fold, cup with iud, sleep with cup, flex, saalt, softdisc, cup
     size, cup open, suction, seal, cup public bathroom, wash cup
   text: >-
-    Fold the cup, slide it in and let it open. A disc tucks behind the pubic bone. Empty and wash
-    either one at least every 12 hours, and boil reusable ones between periods. Pinch a cup's base
-    to break the seal before pulling. Leaks usually mean that it hasn't opened. Ask your clinician
-    first if you have an IUD.
+    Fold the cup, slide it in and let it open. A disc tucks behind the pubic bone. Take either one
+    out at least every 12 hours. Throw away single-use ones. Wash reusable ones, and boil them
+    between periods. Pinch a cup's base to break the seal before pulling. Leaks usually mean that it
+    hasn't opened. Ask your clinician first if you have an IUD.
   source:
-    name: Love Essex, Menstrual Cups
-    url: https://www.loveessex.org/ideas/love-your-period/menstrual-cups
+    name: HealthLink BC, Menstrual Cups
+    url: https://www.healthlinkbc.ca/illnesses-conditions/sexual-reproductive-health/menstrual-cups
 
 - id: toxic-shock
   title: Toxic shock syndrome
@@ -101,8 +101,8 @@
     sunburn, aches, or feeling faint or confused. If that happens, take the product out and go to
     the emergency room. Changing on time lowers the risk.
   source:
-    name: Penn State PRO Wellness, Tampon Safety 101
-    url: http://prowellness.vmhost.psu.edu/tampon-safety-101
+    name: Office on Women's Health, Your Menstrual Cycle
+    url: https://www.womenshealth.gov/menstrual-cycle/your-menstrual-cycle
 
 - id: leaks
   title: Nights, leaks and stains
