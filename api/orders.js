@@ -25,7 +25,7 @@ export async function placeOrder(client, { id, items, address }) {
  * @param {{ cursor: number | null }} params
  * @returns {Promise<Schemas['OrderPage']>}
  */
-export async function listOrders(client, params) {
+export async function fetchOrders(client, params) {
 	const { data } = await client.get('/orders', { params });
 	return data;
 }
@@ -35,7 +35,7 @@ export async function listOrders(client, params) {
  * @param {string} orderId
  * @returns {Promise<Schemas['Order']>}
  */
-export async function getOrder(client, orderId) {
+export async function fetchOrder(client, orderId) {
 	const { data } = await client.get(getOrderPath(orderId));
 	return data;
 }
@@ -55,7 +55,7 @@ export async function cancelOrder(client, orderId) {
  * @param {{ status?: Schemas['OrderStatus'], number?: number, cursor: number | null }} params
  * @returns {Promise<Schemas['OrderPage']>}
  */
-export async function listAdminOrders(client, params) {
+export async function fetchAdminOrders(client, params) {
 	const { data } = await client.get('/admin/orders', { params });
 	return data;
 }
@@ -65,7 +65,7 @@ export async function listAdminOrders(client, params) {
  * @param {string} orderId
  * @returns {Promise<Schemas['Order']>}
  */
-export async function getAdminOrder(client, orderId) {
+export async function fetchAdminOrder(client, orderId) {
 	const { data } = await client.get(`/admin${getOrderPath(orderId)}`);
 	return data;
 }

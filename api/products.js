@@ -5,7 +5,7 @@
  * @param {ApiClient} client
  * @returns {Promise<Schemas['Product'][]>}
  */
-export async function listProducts(client) {
+export async function fetchProducts(client) {
 	const { data } = await client.get('/products');
 	return data.products;
 }
@@ -15,7 +15,7 @@ export async function listProducts(client) {
  * @param {string} productId
  * @returns {Promise<Schemas['Product']>}
  */
-export async function getProduct(client, productId) {
+export async function fetchProduct(client, productId) {
 	const { data } = await client.get(`/products/${encodeURIComponent(productId)}`);
 	return data;
 }
@@ -24,7 +24,7 @@ export async function getProduct(client, productId) {
  * @param {ApiClient} client
  * @returns {Promise<Schemas['Product'][]>} Including inactive products.
  */
-export async function listAdminProducts(client) {
+export async function fetchAdminProducts(client) {
 	const { data } = await client.get('/admin/products');
 	return data.products;
 }

@@ -16,7 +16,7 @@ import PaymentNotice from '@/components/shop/PaymentNotice';
 import ShopEmptyState from '@/components/shop/ShopEmptyState';
 import Card from '@/components/ui/card';
 import Text from '@/components/ui/text';
-import { usePayCart } from '@/hooks/shop/checkout';
+import { usePayCart } from '@/hooks/shop/useOrderPayment';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { formatPrice } from '@/lib/formatPrice';
 import { getTotalCents } from '@/lib/shop/cart';

@@ -6,8 +6,8 @@ import QueryView from '@/components/network/QueryView';
 import CartButton from '@/components/shop/CartButton';
 import ProductCatalog from '@/components/shop/ProductCatalog';
 import IconButton from '@/components/ui/icon-button';
-import { useClearPaidCart } from '@/hooks/shop/checkout';
-import { useProducts } from '@/hooks/shop/products';
+import { useClearPaidCart } from '@/hooks/shop/useOrderPayment';
+import { useProducts } from '@/hooks/shop/useProducts';
 
 export default function ShopScreen() {
 	const { t } = useTranslation();

@@ -10,7 +10,7 @@ import OverflowMenu from '@/components/ui/overflow-menu';
 import Text from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useConfirm } from '@/context/ConfirmContext';
-import { useUpdateProduct } from '@/hooks/shop/products';
+import { useUpdateProduct } from '@/hooks/shop/useProducts';
 import { formatPrice } from '@/lib/formatPrice';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 

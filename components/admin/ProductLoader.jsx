@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/layout/Sheet';
 import QueryView from '@/components/network/QueryView';
 import Notice from '@/components/ui/notice';
-import { useAdminProducts } from '@/hooks/shop/products';
+import { useAdminProducts } from '@/hooks/shop/useProducts';
 
 /**
  * Shows a sheet with the loading and error states until the product is available.

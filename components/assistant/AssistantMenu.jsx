@@ -6,6 +6,7 @@ import OverflowMenu from '@/components/ui/overflow-menu';
 import { useConfirm } from '@/context/ConfirmContext';
 import { clearAssistantHistory } from '@/store/assistantActions';
 
+/** Opens the other assistant screens, and clears the history. */
 export default function AssistantMenu() {
 	const { t } = useTranslation();
 	const router = useRouter();

@@ -13,7 +13,7 @@ import { getErrorMessage } from '@/locales/getErrorMessage';
  * @param {object} props
  * @param {import('@/constants/shop').Order} props.order
  * @param {string} props.keyPrefix Has the keys `label`, `title`, `message`, `confirm` and `done`.
- * @param {import('@/hooks/shop/orders').OrderMutation} props.mutation
+ * @param {import('@/hooks/shop/useOrders').OrderMutation} props.mutation
  * @param {unknown} props.variables The argument of `mutation.mutate`.
  * @param {boolean} [props.isDestructive]
  */

@@ -7,7 +7,7 @@ import OrderCard from './OrderCard';
 
 /**
  * @param {object} props
- * @param {import('@/hooks/shop/orders').OrdersQuery} props.query
+ * @param {import('@/hooks/shop/useOrders').OrdersQuery} props.query
  * @param {string} props.basePath Each card opens `basePath/orderId`.
  * @param {import('react').ReactElement} props.emptyState
  */

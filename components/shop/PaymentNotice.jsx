@@ -8,7 +8,7 @@ import { describeCartChanges } from './shopText';
 /**
  * Says why the last attempt to pay did not succeed.
  *
- * @param {{ mutation: import('@/hooks/shop/checkout').PaymentMutation }} props
+ * @param {{ mutation: import('@/hooks/shop/useOrderPayment').PaymentMutation }} props
  */
 export default function PaymentNotice({ mutation: { data, error, variables } }) {
 	const { t } = useTranslation();

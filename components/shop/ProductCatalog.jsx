@@ -16,7 +16,7 @@ import CategoryFilter from './CategoryFilter';
 import ProductCard from './ProductCard';
 import { getCategoryLabel } from './shopText';
 
-/** @param {{ query: ReturnType<typeof import('@/hooks/shop/products').useProducts> }} props `query` has data. */
+/** @param {{ query: ReturnType<typeof import('@/hooks/shop/useProducts').useProducts> }} props `query` has data. */
 export default function ProductCatalog({ query }) {
 	const { t } = useTranslation();
 	const refreshProps = usePullToRefresh(query);

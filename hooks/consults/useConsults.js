@@ -1,10 +1,4 @@
-import {
-	focusManager,
-	useInfiniteQuery,
-	useMutation,
-	useQuery,
-	useQueryClient,
-} from '@tanstack/react-query';
+import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
@@ -17,6 +11,8 @@ import { useApi } from '@/context/RuntimeProvider';
 import { findOpenConsult } from '@/lib/consult/findOpenConsult';
 import { setConsultWaitingSince, updateConsultAlerts } from '@/store/consultAlertsSlice';
 import { selectProfile } from '@/store/profileSlice';
+
+import { useApiMutation } from '../useApiMutation';
 
 /** @typedef {import('@/api/client').Schemas} Schemas */
 
@@ -97,20 +93,12 @@ export function useConsult(consultId) {
 }
 
 /**
- * @param {(client: import('@/api/client').ApiClient, variables: any) => Promise<unknown>} sendRequest
- *   A function of `api/consults` or `api/doctors`.
+ * @param {import('../useApiMutation').SendRequest} sendRequest
  * @param {import('@tanstack/react-query').UseMutationOptions} [options]
- * @returns {import('@tanstack/react-query').UseMutationResult} It refreshes the consult queries even
- *   after a refusal, which usually means that they were stale.
+ * @returns {import('@tanstack/react-query').UseMutationResult}
  */
 export function useConsultMutation(sendRequest, options) {
-	const { client } = useApi();
-	const queryClient = useQueryClient();
-	return useMutation({
-		mutationFn: (variables) => sendRequest(client, variables),
-		onSettled: () => queryClient.invalidateQueries({ queryKey: CONSULTS_KEY }),
-		...options,
-	});
+	return useApiMutation(CONSULTS_KEY, sendRequest, options);
 }
 
 /**

@@ -9,8 +9,8 @@ import OrderScreenFrame from '@/components/shop/OrderScreenFrame';
 import OrderStatusNotice from '@/components/shop/OrderStatusNotice';
 import PaymentNotice from '@/components/shop/PaymentNotice';
 import { CANCELLABLE_ORDER_STATUSES } from '@/constants/shop';
-import { usePayOrder } from '@/hooks/shop/checkout';
-import { useCancelOrder, useOrder } from '@/hooks/shop/orders';
+import { usePayOrder } from '@/hooks/shop/useOrderPayment';
+import { useCancelOrder, useOrder } from '@/hooks/shop/useOrders';
 import { formatPrice } from '@/lib/formatPrice';
 
 function PaymentFooter({ order }) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import Screen from '@/components/layout/Screen';
 import OrderList from '@/components/shop/OrderList';
 import ShopEmptyState from '@/components/shop/ShopEmptyState';
-import { useOrders } from '@/hooks/shop/orders';
+import { useOrders } from '@/hooks/shop/useOrders';
 import { selectProfile } from '@/store/profileSlice';
 
 function OrderHistory() {

@@ -12,7 +12,7 @@ import StockBadge from '@/components/shop/StockBadge';
 import ListGroup from '@/components/ui/list-group';
 import ListRow from '@/components/ui/list-row';
 import Text from '@/components/ui/text';
-import { useProduct } from '@/hooks/shop/products';
+import { useProduct } from '@/hooks/shop/useProducts';
 import { formatPrice } from '@/lib/formatPrice';
 
 export default function ProductScreen() {

@@ -3,7 +3,7 @@ import { stemmer } from 'stemmer';
 import { eng } from 'stopword';
 
 import { ARTICLES } from './articles.js';
-import { tokenize } from './language/tokenize.js';
+import { tokenizeText } from './language/tokenize.js';
 import { expandVariant } from './language/words.js';
 
 // Chat words that the library's list lacks.
@@ -31,7 +31,7 @@ function listSearchTerms(words) {
 const searchIndex = new MiniSearch({
 	fields: ['title', 'keywords', 'text'],
 	storeFields: ['article', 'phrases'],
-	tokenize: (text) => listSearchTerms(splitWords(text)),
+	tokenizeText: (text) => listSearchTerms(splitWords(text)),
 });
 searchIndex.addAll(
 	ARTICLES.map((article) => ({
@@ -79,11 +79,11 @@ function rankArticles(tokens) {
  * @returns {import('./articles.js').Article[]} Best first; empty when nothing fits.
  */
 export function findArticles(text, previousTexts = []) {
-	const tokens = tokenize(text);
+	const tokens = tokenizeText(text);
 	let results = rankArticles(tokens);
 	const isFollowUp = !results[0]?.hasPhrase && tokens.some(({ word }) => PRONOUNS.has(word));
 	if (isFollowUp && previousTexts.length > 0) {
-		results = rankArticles([...tokenize(previousTexts.at(-1)), ...tokens]);
+		results = rankArticles([...tokenizeText(previousTexts.at(-1)), ...tokens]);
 	}
 
 	return results

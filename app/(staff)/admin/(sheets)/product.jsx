@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import ProductFields from '@/components/admin/ProductFields';
 import ProductLoader from '@/components/admin/ProductLoader';
 import EditorSheet from '@/components/forms/EditorSheet';
-import { useCreateProduct, useUpdateProduct } from '@/hooks/shop/products';
+import { useCreateProduct, useUpdateProduct } from '@/hooks/shop/useProducts';
 import { newProductSchema, productSchema } from '@/schemas/product';
 
 function NewProductEditor() {

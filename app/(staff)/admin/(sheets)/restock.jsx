@@ -8,7 +8,7 @@ import ChoiceField from '@/components/forms/ChoiceField';
 import EditorSheet from '@/components/forms/EditorSheet';
 import TextField from '@/components/forms/TextField';
 import Card from '@/components/ui/card';
-import { useRestockProduct } from '@/hooks/shop/products';
+import { useRestockProduct } from '@/hooks/shop/useProducts';
 import { buildOptions } from '@/locales/labels';
 import { createRestockSchema } from '@/schemas/product';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import EditorSheet from '@/components/forms/EditorSheet';
 import TextField from '@/components/forms/TextField';
 import Card from '@/components/ui/card';
-import { useChangeOrderStatus } from '@/hooks/shop/orders';
+import { useChangeOrderStatus } from '@/hooks/shop/useOrders';
 import { shipmentSchema } from '@/schemas/shipment';
 
 export default function ShipmentSheet() {

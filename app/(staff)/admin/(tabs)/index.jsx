@@ -7,7 +7,7 @@ import OrderList from '@/components/shop/OrderList';
 import Chip from '@/components/ui/chip';
 import EmptyState from '@/components/ui/empty-state';
 import SearchInput from '@/components/ui/search-input';
-import { useAdminOrders } from '@/hooks/shop/orders';
+import { useAdminOrders } from '@/hooks/shop/useOrders';
 
 const STATUS_FILTERS = ['paid', 'shipped', 'delivered', 'pending', 'cancelled'];
 const MAX_ORDER_NUMBER_LENGTH = 12;

@@ -12,7 +12,7 @@ import { getCategoryLabel } from '@/components/shop/shopText';
 import EmptyState from '@/components/ui/empty-state';
 import FloatingAddButton from '@/components/ui/floating-add-button';
 import SearchInput from '@/components/ui/search-input';
-import { useAdminProducts } from '@/hooks/shop/products';
+import { useAdminProducts } from '@/hooks/shop/useProducts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { searchProducts } from '@/lib/shop/searchProducts';
 

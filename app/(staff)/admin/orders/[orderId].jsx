@@ -7,7 +7,7 @@ import OrderDetails from '@/components/shop/OrderDetails';
 import OrderScreenFrame from '@/components/shop/OrderScreenFrame';
 import Notice from '@/components/ui/notice';
 import { CANCELLABLE_ORDER_STATUSES } from '@/constants/shop';
-import { useAdminOrder, useChangeOrderStatus, useRefundOrder } from '@/hooks/shop/orders';
+import { useAdminOrder, useChangeOrderStatus, useRefundOrder } from '@/hooks/shop/useOrders';
 
 function OrderActions({ order }) {
 	const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { CONCEPT_DEFINITIONS } from './conceptDefinitions.js';
 import { createMentionFinder, listTokenIndexes } from './mentions.js';
-import { tokenize } from './tokenize.js';
+import { tokenizeText } from './tokenize.js';
 
 /**
  * @typedef {object} Concepts Names from data/concepts/. Negated mentions are left out.
@@ -31,8 +31,8 @@ function listGeneralIndexes(tokens, findMentions) {
  * @returns {Concepts}
  */
 export function extractConcepts(text, previousTexts = []) {
-	const previousTokens = previousTexts.flatMap(tokenize);
-	const tokens = [...previousTokens, ...tokenize(text)];
+	const previousTokens = previousTexts.flatMap(tokenizeText);
+	const tokens = [...previousTokens, ...tokenizeText(text)];
 	const findMentions = createMentionFinder(tokens);
 	const unreportedIndexes = new Set([
 		...listGeneralIndexes(tokens, findMentions),

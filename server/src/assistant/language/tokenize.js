@@ -68,6 +68,6 @@ function tokenizeSentence(terms) {
  * @param {string} text
  * @returns {Token[]}
  */
-export function tokenize(text) {
+export function tokenizeText(text) {
 	return nlp(insertSpaces(text.normalize('NFKC').toLowerCase())).docs.flatMap(tokenizeSentence);
 }

@@ -19,7 +19,7 @@ export function expandVariant(word) {
 
 /**
  * @param {string} phrase Lower-case words from a data file.
- * @returns {string} The stems that `tokenize` gives for `phrase`, joined by spaces.
+ * @returns {string} The stems that `tokenizeText` gives for `phrase`, joined by spaces.
  */
 export function stemPhrase(phrase) {
 	return phrase.split(' ').flatMap(expandVariant).map(stemmer).join(' ');

@@ -7,7 +7,7 @@ import { placeOrder } from '@/api/orders';
 import { useCheckout } from '@/hooks/useCheckout';
 import { finishCheckout, selectCart, startCheckout, updateCartItems } from '@/store/cartSlice';
 
-import { useOrder } from './orders';
+import { useOrder } from './useOrders';
 import { useShopMutation } from './useShopMutation';
 
 /**

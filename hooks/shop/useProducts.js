@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
 	createProduct,
-	getProduct,
-	listAdminProducts,
-	listProducts,
+	fetchAdminProducts,
+	fetchProduct,
+	fetchProducts,
 	restockProduct,
 	updateProduct,
 } from '@/api/products';
@@ -20,7 +20,7 @@ const PRODUCTS_KEY = [SHOP_KEY, 'products'];
 /** @returns {import('@tanstack/react-query').UseQueryResult<Product[]>} Fetched without an account. */
 export function useProducts() {
 	const { publicClient } = useApi();
-	return useQuery({ queryKey: PRODUCTS_KEY, queryFn: () => listProducts(publicClient) });
+	return useQuery({ queryKey: PRODUCTS_KEY, queryFn: () => fetchProducts(publicClient) });
 }
 
 /**
@@ -32,7 +32,7 @@ export function useProduct(productId) {
 	const queryClient = useQueryClient();
 	return useQuery({
 		queryKey: [...PRODUCTS_KEY, productId],
-		queryFn: () => getProduct(publicClient, productId),
+		queryFn: () => fetchProduct(publicClient, productId),
 		placeholderData: () =>
 			queryClient.getQueryData(PRODUCTS_KEY)?.find(({ id }) => id === productId),
 	});
@@ -43,7 +43,7 @@ export function useAdminProducts() {
 	const { client } = useApi();
 	return useQuery({
 		queryKey: [SHOP_KEY, 'adminProducts'],
-		queryFn: () => listAdminProducts(client),
+		queryFn: () => fetchAdminProducts(client),
 	});
 }
 

@@ -3,10 +3,10 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
 	cancelOrder,
 	changeOrderStatus,
-	getAdminOrder,
-	getOrder,
-	listAdminOrders,
-	listOrders,
+	fetchAdminOrder,
+	fetchAdminOrders,
+	fetchOrder,
+	fetchOrders,
 	refundOrder,
 } from '@/api/orders';
 import { useApi } from '@/context/RuntimeProvider';
@@ -28,7 +28,7 @@ export function useOrders() {
 	const { client } = useApi();
 	return useInfiniteQuery({
 		queryKey: [SHOP_KEY, 'orders'],
-		queryFn: ({ pageParam }) => listOrders(client, { cursor: pageParam }),
+		queryFn: ({ pageParam }) => fetchOrders(client, { cursor: pageParam }),
 		...PAGING_OPTIONS,
 	});
 }
@@ -41,7 +41,7 @@ export function useOrder(orderId) {
 	const { client } = useApi();
 	return useQuery({
 		queryKey: [SHOP_KEY, 'order', orderId],
-		queryFn: () => getOrder(client, orderId),
+		queryFn: () => fetchOrder(client, orderId),
 		enabled: orderId !== null,
 	});
 }
@@ -59,7 +59,7 @@ export function useAdminOrders(filter) {
 	const { client } = useApi();
 	return useInfiniteQuery({
 		queryKey: [SHOP_KEY, 'adminOrders', filter],
-		queryFn: ({ pageParam }) => listAdminOrders(client, { ...filter, cursor: pageParam }),
+		queryFn: ({ pageParam }) => fetchAdminOrders(client, { ...filter, cursor: pageParam }),
 		...PAGING_OPTIONS,
 	});
 }
@@ -72,7 +72,7 @@ export function useAdminOrder(orderId) {
 	const { client } = useApi();
 	return useQuery({
 		queryKey: [SHOP_KEY, 'adminOrder', orderId],
-		queryFn: () => getAdminOrder(client, orderId),
+		queryFn: () => fetchAdminOrder(client, orderId),
 	});
 }
 
