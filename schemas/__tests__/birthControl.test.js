@@ -17,7 +17,7 @@ it.each([
 });
 
 it.each([
-	['pill', {}, 'Choose your pack type.'],
+	['pill', {}, 'Choose your pack type. Count the pills of each color, or check the leaflet.'],
 	['iud', {}, 'Choose your IUD type.'],
 	['injection', { intervalDays: '' }, "Enter the days until it's due, from 1 to 7305."],
 	['injection', { intervalDays: '1.5' }, "Enter the days until it's due, from 1 to 7305."],
