@@ -31,7 +31,7 @@ function listSearchTerms(words) {
 const searchIndex = new MiniSearch({
 	fields: ['title', 'keywords', 'text'],
 	storeFields: ['article', 'phrases'],
-	tokenizeText: (text) => listSearchTerms(splitWords(text)),
+	tokenize: (text) => listSearchTerms(splitWords(text)),
 });
 searchIndex.addAll(
 	ARTICLES.map((article) => ({
