@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // West of UTC, so that a UTC date mistaken for a local one fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -44,7 +46,8 @@ function createPhoneProject(platform) {
 module.exports = {
 	// The first screen test of a run also transforms the app.
 	testTimeout: 300_000,
-	maxWorkers: '100%',
+	// Jest's default is a single worker on two cores. Each worker can grow to the memory limit.
+	maxWorkers: Math.min(availableParallelism(), 6),
 	workerIdleMemoryLimit: '1500MB',
 	projects: [
 		{

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -5,5 +6,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '../..')];
+
+// On two cores, Metro's default is a single worker.
+config.maxWorkers = availableParallelism();
 
 module.exports = withNativeWind(config, require('../../nativewind.config'));
