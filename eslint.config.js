@@ -30,6 +30,19 @@ module.exports = [
 	},
 	{ ignores: TEST_FILES, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
 	{
+		files: ['app/**', 'components/**'],
+		rules: {
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						':matches(JSXElement[openingElement.name.name!=/^(Text|SectionTitle)$/], JSXFragment) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/], JSXExpressionContainer[expression.callee.name="t"])',
+					message: 'React Native renders strings only inside Text; the browser preview hides this.',
+				},
+			],
+		},
+	},
+	{
 		files: ['lib/**'],
 		rules: {
 			'no-restricted-imports': [

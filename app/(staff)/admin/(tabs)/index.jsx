@@ -22,7 +22,6 @@ export default function AdminOrdersScreen() {
 
 	const filters = (
 		<>
-			{' '}
 			<SearchInput
 				label={t('admin.orders.search')}
 				keyboardType="number-pad"
